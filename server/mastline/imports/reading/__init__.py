@@ -1,0 +1,1 @@
+"""Turns the bytes of a spreadsheet into typed rows. Nothing here uses the database."""
