@@ -1,0 +1,1 @@
+"""Fuel calculations as pure functions: no database, no clock."""
