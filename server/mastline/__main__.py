@@ -1,0 +1,3 @@
+from mastline.cli import cli
+
+cli(prog_name="python -m mastline")

@@ -1,0 +1,3 @@
+from mastline.core.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,38 @@
+"""Resolves the user and region ids that payloads name, within the actor's organisation."""
+
+from uuid import UUID
+
+from mastline.changes.context import UserWriteContext, WriteContext
+from mastline.core.errors import InvalidInputError, NotFoundError
+from mastline.models.accounts import Region, User
+
+
+def get_managed_region(context: UserWriteContext, region_id: UUID) -> Region:
+    region = context.session.get(Region, region_id)
+    if (
+        region is None
+        or region.org_id != context.org_id
+        or not context.actor.manages_region(region_id)
+    ):
+        raise NotFoundError(
+            "region_not_found",
+            "Choose one of your regions",
+            f"region_id={region_id} does not exist or is out of scope",
+        )
+    return region
+
+
+def get_assignable_technician(context: WriteContext, user_id: UUID) -> User:
+    """Return an active technician. The shared lock orders this against their deactivation."""
+    user = context.session.get(User, user_id, with_for_update={"read": True})
+    if user is None or user.org_id != context.org_id or user.role != "technician":
+        raise InvalidInputError(
+            "invalid_assignee", "Choose a technician from your team", f"user_id={user_id}"
+        )
+    if not user.active:
+        raise InvalidInputError(
+            "invalid_assignee",
+            f"{user.name} has been deactivated. Choose another technician.",
+            f"user_id={user_id} has active=False",
+        )
+    return user

@@ -1,0 +1,81 @@
+"""Reads one user's view of the change log, as record ids."""
+
+from typing import NamedTuple
+
+from sqlalchemy import text
+from sqlmodel import Session
+
+from mastline.changes.actor import Actor
+from mastline.changes.cursor import Cursor, Position
+
+# A record's position is the latest event that concerns the user: its change, the grant of its
+# site, or the revocation. Each branch covers one case with an index of its own. Visibility is
+# resolved across scopes afterwards, because a moved record has a row for each site it was at.
+SELECT_PAGE = text("""
+    WITH page AS (
+        (
+            SELECT sequence, entity, record_id FROM change
+            WHERE scope_id IN (:org_id, :user_id)
+              AND sequence >= :sequence
+              AND (sequence, entity, record_id) > (:sequence, :entity, :record_id)
+              AND (NOT is_removed OR sequence > :start_sequence)
+            ORDER BY 1, 2, 3 LIMIT :row_limit
+        ) UNION (
+            SELECT sequence, entity, record_id
+            FROM change JOIN site_access ON site_id = scope_id AND user_id = :user_id
+            WHERE org_id = :org_id AND revoked_sequence IS NULL AND sequence >= granted_sequence
+              AND sequence >= :sequence
+              AND (sequence, entity, record_id) > (:sequence, :entity, :record_id)
+              AND (NOT is_removed OR sequence > :start_sequence)
+            ORDER BY 1, 2, 3 LIMIT :row_limit
+        ) UNION (
+            SELECT granted_sequence, entity, record_id
+            FROM site_access JOIN change ON scope_id = site_id AND sequence < granted_sequence
+            WHERE user_id = :user_id AND revoked_sequence IS NULL AND granted_sequence >= :sequence
+              AND (granted_sequence, entity, record_id) > (:sequence, :entity, :record_id)
+              AND (NOT is_removed OR sequence > :start_sequence)
+            ORDER BY 1, 2, 3 LIMIT :row_limit
+        ) UNION (
+            SELECT revoked_sequence, entity, record_id
+            FROM site_access
+            JOIN change ON scope_id = site_id AND first_sequence <= revoked_sequence
+            WHERE user_id = :user_id
+              AND revoked_sequence >= :sequence AND revoked_sequence > :start_sequence
+              AND (revoked_sequence, entity, record_id) > (:sequence, :entity, :record_id)
+              AND (NOT is_removed OR sequence > :start_sequence)
+            ORDER BY 1, 2, 3 LIMIT :row_limit
+        )
+        ORDER BY 1, 2, 3 LIMIT :row_limit
+    )
+    SELECT sequence, entity, record_id, EXISTS (
+        SELECT FROM change
+        LEFT JOIN site_access ON site_id = scope_id AND user_id = :user_id
+        WHERE change.record_id = page.record_id AND change.entity = page.entity AND NOT is_removed
+          AND (scope_id IN (:org_id, :user_id)
+               OR (site_id IS NOT NULL AND revoked_sequence IS NULL))
+        OFFSET 0 -- keeps the planner from hashing the whole change log
+    )
+    FROM page ORDER BY 1, 2, 3
+""")
+
+
+class PageEntry(NamedTuple):
+    position: Position
+    is_visible: bool
+
+
+def read_page(session: Session, actor: Actor, cursor: Cursor, row_limit: int) -> list[PageEntry]:
+    rows = session.connection().execute(
+        SELECT_PAGE,
+        {
+            "org_id": actor.org_id,
+            "user_id": actor.id,
+            "start_sequence": cursor.start_sequence,
+            "row_limit": row_limit,
+            **cursor.position._asdict(),
+        },
+    )
+    return [
+        PageEntry(Position(sequence, entity, record_id), is_visible)
+        for sequence, entity, record_id, is_visible in rows
+    ]

@@ -1,0 +1,55 @@
+"""The engine, and database sessions for requests."""
+
+from collections.abc import AsyncIterator, Iterable
+from functools import cache
+from typing import Annotated, Any
+
+from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
+from fastapi.requests import HTTPConnection
+from sqlalchemy import ARRAY, ColumnElement, Engine, any_, literal, make_url
+from sqlmodel import Session, col, create_engine
+
+from mastline.core.settings import get_database_url
+
+MAX_REQUEST_SESSION_COUNT = 10
+BACKGROUND_CONNECTION_COUNT = 10
+
+
+@cache
+def get_engine() -> Engine:
+    return create_engine(
+        make_url(get_database_url()).set(drivername="postgresql+psycopg"),
+        pool_size=MAX_REQUEST_SESSION_COUNT,
+        max_overflow=BACKGROUND_CONNECTION_COUNT,
+        # Keeps bound values, such as password hashes, out of logged exceptions.
+        hide_parameters=True,
+        # JIT compilation costs more than it saves on queries this short.
+        connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+    )
+
+
+def open_session() -> Session:
+    return Session(get_engine(), expire_on_commit=False)
+
+
+async def provide_session(connection: HTTPConnection) -> AsyncIterator[Session]:
+    # Requests queue here, on the event loop. If they queued for a pooled connection inside worker
+    # threads, the requests that hold the connections could find no thread to finish on.
+    async with connection.app.state.session_semaphore:
+        session = open_session()
+        try:
+            yield session
+        finally:
+            if session.in_transaction():
+                await run_in_threadpool(session.close)
+
+
+DatabaseSession = Annotated[Session, Depends(provide_session, scope="function")]
+
+
+def match_any(column: Any, values: Iterable[Any]) -> ColumnElement[bool]:  # noqa: ANN401
+    """Build `column = ANY(values)`: unlike `IN`, one parameter and one plan for any length."""
+    attribute: Any = col(column)
+    condition: ColumnElement[bool] = attribute == any_(literal(list(values), ARRAY(attribute.type)))
+    return condition

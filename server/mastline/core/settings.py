@@ -1,0 +1,57 @@
+"""Settings, read from the environment."""
+
+from functools import cache
+from pathlib import Path
+from typing import Literal
+
+from pydantic import SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_KEY_LENGTH = 32
+MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+
+
+class DatabaseSettings(BaseSettings):
+    """The part of the settings that migrations and operator commands need."""
+
+    # A validation error must not print the environment's secrets.
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+    database_url: SecretStr
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr
+    media_directory: Path = Path("media")
+    public_url: str | None = None
+    smtp_host: str | None = None
+    smtp_port: int = 587
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_from: str | None = None
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    scheduler_enabled: bool = True
+
+    @field_validator("secret_key")
+    @classmethod
+    def require_strong_secret_key(cls, secret_key: SecretStr) -> SecretStr:
+        value = secret_key.get_secret_value()
+        if (
+            len(value) < MIN_SECRET_KEY_LENGTH
+            or len(set(value)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
+        ):
+            raise ValueError(
+                f"SECRET_KEY must be at least {MIN_SECRET_KEY_LENGTH} random characters; "
+                "generate one with `openssl rand -hex 32`"
+            )
+        return secret_key
+
+
+@cache
+def get_database_url() -> str:
+    return DatabaseSettings().database_url.get_secret_value()
+
+
+@cache
+def get_settings() -> Settings:
+    return Settings()

@@ -1,0 +1,75 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID, uuid4
+
+from sqlalchemy import Index, String
+from sqlmodel import Field
+
+from mastline.models.base import Severity, Table, uuid_list_field
+
+TicketStatus = Literal["open", "assigned", "in_progress", "resolved", "closed", "cancelled"]
+TicketSource = Literal["auto", "web", "mobile"]
+TicketUpdateKind = Literal[
+    "created",
+    "commented",
+    "assigned",
+    "unassigned",
+    "started",
+    "resolved",
+    "closed",
+    "reopened",
+    "cancelled",
+    "alarm_cleared",
+    "alarm_raised",
+    "severity_raised",
+]
+
+
+class Ticket(Table, table=True):
+    __table_args__ = (
+        Index(None, "org_id", "number", unique=True),
+        Index(None, "site_id", "alarm_code"),
+        Index(None, "assignee_id", "closed_at"),
+    )
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    org_id: UUID = Field(foreign_key="organisation.id")
+    number: int
+    site_id: UUID = Field(foreign_key="site.id")
+    asset_id: UUID | None = Field(default=None, foreign_key="asset.id")
+    alarm_id: UUID | None = Field(default=None, foreign_key="alarm.id")
+    alarm_code: str | None = None
+    alarm_cleared_at: datetime | None = None
+    external_id: str | None = None
+    title: str
+    description: str = ""
+    severity: Severity = Field(sa_type=String)
+    status: TicketStatus = Field(sa_type=String)
+    status_update_id: UUID
+    assignee_id: UUID | None = Field(default=None, foreign_key="user_account.id")
+    created_by: UUID | None = Field(default=None, foreign_key="user_account.id")
+    source: TicketSource = Field(sa_type=String)
+    created_at: datetime
+    due_at: datetime
+    resolved_at: datetime | None = None
+    # Set while the status is `closed` or `cancelled`; null means that the ticket is open.
+    closed_at: datetime | None = None
+
+
+class TicketUpdate(Table, table=True):
+    __tablename__ = "ticket_update"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    ticket_id: UUID = Field(foreign_key="ticket.id", index=True)
+    site_id: UUID = Field(foreign_key="site.id")
+    author_id: UUID | None = Field(default=None, foreign_key="user_account.id")
+    kind: TicketUpdateKind = Field(sa_type=String)
+    text: str = ""
+    photo_ids: list[UUID] = uuid_list_field()
+    status_to: TicketStatus | None = Field(default=None, sa_type=String)
+    # The assignee as of this update.
+    assignee_id: UUID | None = Field(default=None, foreign_key="user_account.id")
+    lat: float | None = None
+    lng: float | None = None
+    at: datetime
+    is_superseded: bool = False

@@ -1,0 +1,87 @@
+"""Loads and locks sites within the caller's scope.
+
+A write to a site's alarms, tickets, tasks or fuel locks the site's row first, so such writes run
+one at a time per site. Several sites are locked in id order.
+"""
+
+from collections.abc import Collection
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlmodel import Session, col, select
+
+from mastline.changes.access import has_recent_site_access, has_site_access
+from mastline.changes.actor import Actor
+from mastline.changes.context import UserWriteContext, WriteContext
+from mastline.core.database import match_any
+from mastline.core.errors import NotFoundError
+from mastline.models.accounts import Region
+from mastline.models.sites import Site, build_code_key
+
+
+def lock_sites(session: Session, site_ids: Collection[UUID]) -> dict[UUID, Site]:
+    """Lock and reload sites, without a scope check."""
+    statement = (
+        select(Site)
+        .where(match_any(Site.id, site_ids))
+        .order_by(col(Site.id))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return {site.id: site for site in session.exec(statement)}
+
+
+def lock_sites_by_code(context: WriteContext, codes: Collection[str]) -> dict[str, Site]:
+    """Lock the organisation's unarchived sites with these codes. Keys are `build_code_key(code)`."""
+    statement = (
+        select(Site)
+        .where(
+            Site.org_id == context.org_id,
+            match_any(Site.code_key, {build_code_key(code) for code in codes}),
+            col(Site.archived_at).is_(None),
+        )
+        .order_by(col(Site.id))
+        .with_for_update(key_share=True)
+    )
+    return {site.code_key: site for site in context.session.exec(statement)}
+
+
+def lock_site(context: UserWriteContext, site_id: UUID) -> Site:
+    """Lock an unarchived site that the actor has access to."""
+    if not has_site_access(context.session, context.actor.id, site_id):
+        raise build_site_not_found_error(site_id)
+    site = lock_sites(context.session, [site_id])[site_id]
+    if site.archived_at is not None:
+        raise NotFoundError("site_archived", "This site has been deleted", f"site_id={site_id}")
+    return site
+
+
+def lock_site_for_evidence(context: UserWriteContext, site_id: UUID) -> Site:
+    """Lock a site for field work, which is also accepted after archiving or a recent revocation."""
+    if not has_recent_site_access(context.session, context.actor.id, site_id, context.now):
+        raise build_site_not_found_error(site_id)
+    return lock_sites(context.session, [site_id])[site_id]
+
+
+def get_readable_site(session: Session, actor: Actor, site_id: UUID) -> Site:
+    if not has_site_access(session, actor.id, site_id):
+        raise build_site_not_found_error(site_id)
+    return session.get_one(Site, site_id)
+
+
+def get_site_time_zone(session: Session, site: Site) -> ZoneInfo:
+    return ZoneInfo(session.get_one(Region, site.region_id).time_zone)
+
+
+def build_site_not_found_error(site_id: UUID) -> NotFoundError:
+    return NotFoundError(
+        "site_not_found",
+        "This site is not one of your sites",
+        f"site_id={site_id} does not exist or is out of scope",
+    )
+
+
+def build_unknown_site_code_error(site_code: str) -> NotFoundError:
+    return NotFoundError(
+        "site_not_found", f"No site has the code {site_code}", f"site_code={site_code!r}"
+    )

@@ -1,0 +1,3 @@
+from mastline.changes.mutations import MutationHandlers
+
+MUTATION_HANDLERS: MutationHandlers = {}
