@@ -1,0 +1,73 @@
+export { Column, Divider, Grid, Row } from './base/Flex';
+export { GradientFill } from './base/GradientFill';
+export { Icon, type IconComponent } from './base/Icon';
+export { Text, type TextProps } from './base/Text';
+export { Touchable } from './base/Touchable';
+export { Avatar } from './content/Avatar';
+export { ProgressBar, SegmentedBar } from './content/Bars';
+export { Card, RowGroup } from './content/Card';
+export { EmptyState } from './content/EmptyState';
+export { HealthRing } from './content/HealthRing';
+export { IconTile } from './content/IconTile';
+export { LabeledValue } from './content/LabeledValue';
+export { ListRow } from './content/ListRow';
+export { InlineStatus, Notice } from './content/Notice';
+export { AddPhotoTile, PhotoThumbnail } from './content/PhotoTiles';
+export { Pill } from './content/Pill';
+export { SectionHeader } from './content/SectionHeader';
+export { LoadingSkeleton, SkeletonBlock } from './content/Skeleton';
+export { ActionTile, CountTile } from './content/Tiles';
+export { TimelineItem } from './content/TimelineItem';
+export { Button, ButtonRow, type ButtonProps } from './controls/Button';
+export { ChipRow, DropdownChip, ToggleChip } from './controls/Chips';
+export { CreateButton } from './controls/CreateButton';
+export { FilterChip, MultiFilterChip } from './controls/FilterChips';
+export { IconButton } from './controls/IconButton';
+export { SearchField } from './controls/SearchField';
+export { TabBar, type TabBarItem } from './controls/TabBar';
+export { SegmentedChips, UnderlineTabs, type TabOption } from './controls/Tabs';
+export type { Option } from './controls/types';
+export {
+  ChoiceField,
+  YesNoField,
+  type ChoiceFieldProps,
+  type YesNoFieldProps,
+} from './forms/ChoiceFields';
+export { DateField, type DateFieldProps } from './forms/DateField';
+export { Field, type FieldProps } from './forms/Field';
+export { FormScrollView } from './forms/FormScrollView';
+export { SelectField, type SelectFieldProps } from './forms/SelectField';
+export {
+  MultiSelectField,
+  SheetSelectField,
+  type MultiSelectFieldProps,
+  type SheetSelectFieldProps,
+} from './forms/SheetSelectField';
+export {
+  NumberField,
+  PasswordField,
+  TextInputField,
+  type NumberFieldProps,
+  type TextInputFieldProps,
+} from './forms/TextInputs';
+export {
+  CheckboxRow,
+  SwitchRow,
+  type ToggleRowProps,
+} from './forms/ToggleRows';
+export { KitProvider } from './KitProvider';
+export type { ListSection } from './layout/listEntries';
+export { Page } from './layout/Page';
+export { StackPage, type StackPageProps } from './layout/StackPage';
+export { TabPage, type TabPageProps } from './layout/TabPage';
+export { VirtualList, type VirtualListProps } from './layout/VirtualList';
+export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
+export {
+  ConfirmDialog,
+  useConfirm,
+  type ConfirmOptions,
+} from './overlays/ConfirmDialog';
+export { MultiOptionSheet, OptionSheet } from './overlays/OptionSheet';
+export { Overlay } from './overlays/Overlay';
+export { Sheet } from './overlays/Sheet';
+export { useToast } from './overlays/ToastProvider';
