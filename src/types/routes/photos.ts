@@ -1,0 +1,3 @@
+export type PhotoRoutes = {
+  PhotoViewer: { photoIds: string[]; initialIndex: number };
+};

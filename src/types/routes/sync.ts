@@ -1,0 +1,4 @@
+export type SyncRoutes = {
+  SyncQueue: undefined;
+  Drafts: undefined;
+};

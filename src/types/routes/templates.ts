@@ -1,0 +1,4 @@
+export type TemplateRoutes = {
+  TemplateList: undefined;
+  TemplateEditor: { templateId?: string };
+};

@@ -1,0 +1,3 @@
+export type WorkloadRoutes = {
+  Workload: undefined;
+};
