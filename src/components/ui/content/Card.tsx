@@ -40,7 +40,7 @@ export function Card({
     footer ? styles.bodyAboveFooter : null,
   ];
   return (
-    <View style={[styles[variant], style]}>
+    <View style={[variant === 'hero' ? styles.hero : styles.plain, style]}>
       {variant === 'hero' && (
         <GradientFill variant="hero" borderRadius={radii.card} />
       )}

@@ -37,7 +37,7 @@ export function EmptyState({
           </Text>
         ) : null}
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </Column>
   );
@@ -45,5 +45,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.lg, paddingVertical: 40 },
+  action: { paddingHorizontal: spacing.xl },
   text: { width: '100%', maxWidth: 300 },
 });

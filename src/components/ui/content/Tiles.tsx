@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radii, spacing, surfaces, type Tone } from '../../../theme';
 import { Row } from '../base/Flex';
 import { Icon, type IconComponent } from '../base/Icon';
@@ -26,6 +26,8 @@ export function ActionTile({ label, icon, tone, onPress }: ActionTileProps) {
   );
 }
 
+const MIN_REGULAR_WINDOW_WIDTH = 375;
+
 interface CountTileProps extends ActionTileProps {
   count: number;
   variant?: 'plain' | 'hero';
@@ -41,11 +43,12 @@ export function CountTile({
   accessibilityLabel = `${label}: ${count}`,
   onPress,
 }: CountTileProps) {
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       onPress={onPress}
-      style={[styles.tile, styles[variant]]}
+      style={[styles.tile, variant === 'hero' ? styles.hero : styles.plain]}
     >
       {variant === 'hero' ? (
         <>
@@ -61,9 +64,13 @@ export function CountTile({
         </>
       ) : (
         <>
-          <Row wrap>
-            <IconTile icon={icon} tone={tone} />
-            <Text variant="metric">{count}</Text>
+          <Row wrap gap={isNarrow ? 'xs' : 'sm'}>
+            <IconTile
+              icon={icon}
+              tone={tone}
+              size={isNarrow ? 'small' : 'medium'}
+            />
+            <Text variant={isNarrow ? 'section' : 'metric'}>{count}</Text>
           </Row>
           <Text variant="label">{label}</Text>
         </>
@@ -74,7 +81,7 @@ export function CountTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
-  plain: { ...surfaces.card, gap: 6, padding: 11 },
+  plain: { ...surfaces.card, gap: 6, padding: 11, paddingRight: spacing.xs },
   action: { gap: 10, padding: spacing.md },
   hero: {
     backgroundColor: colors.heroFill,

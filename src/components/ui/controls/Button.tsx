@@ -33,6 +33,29 @@ const FOREGROUND_BY_VARIANT = {
   heroSecondary: 'inverse',
 } as const satisfies Record<string, Foreground>;
 
+const OUTLINED_BOX = {
+  backgroundColor: colors.surface,
+  borderColor: colors.inputBorder,
+  borderWidth: 1,
+};
+
+const BOX_BY_VARIANT = {
+  primary: { backgroundColor: colors.primary, boxShadow: shadows.primary },
+  secondary: OUTLINED_BOX,
+  destructive: OUTLINED_BOX,
+  destructiveFilled: { backgroundColor: tones.critical.text },
+  heroPrimary: {
+    backgroundColor: colors.surface,
+    minHeight: sizes.touchTarget,
+  },
+  heroSecondary: {
+    backgroundColor: colors.heroFill,
+    borderColor: colors.heroBorder,
+    borderWidth: 1,
+    minHeight: sizes.touchTarget,
+  },
+} satisfies Record<string, ViewStyle>;
+
 export interface ButtonProps {
   label: string;
   onPress(): void;
@@ -67,7 +90,7 @@ export function Button({
       onPress={onPress}
       style={[
         styles.button,
-        isLink ? styles.link : [styles.boxed, styles[variant]],
+        isLink ? styles.link : [styles.boxed, BOX_BY_VARIANT[variant]],
         disabled && styles.disabled,
         style,
       ]}
@@ -109,12 +132,6 @@ export function ButtonRow({ children }: { children: ReactNode }) {
   );
 }
 
-const outlined = {
-  backgroundColor: colors.surface,
-  borderColor: colors.inputBorder,
-  borderWidth: 1,
-};
-
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
@@ -130,20 +147,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
-  primary: { backgroundColor: colors.primary, boxShadow: shadows.primary },
-  secondary: outlined,
-  destructive: outlined,
-  destructiveFilled: { backgroundColor: tones.critical.text },
-  heroPrimary: {
-    backgroundColor: colors.surface,
-    minHeight: sizes.touchTarget,
-  },
-  heroSecondary: {
-    backgroundColor: colors.heroFill,
-    borderColor: colors.heroBorder,
-    borderWidth: 1,
-    minHeight: sizes.touchTarget,
-  },
   disabled: { opacity: 0.45 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   rowCell: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },

@@ -13,6 +13,9 @@ import { Text } from '../base/Text';
 import { InlineStatus, Notice } from '../content/Notice';
 import { FieldRegistryContext } from './FormScrollView';
 
+// The non-breaking space keeps the mark on the line of the label's last word.
+const REQUIRED_MARK = '\u00A0*';
+
 export interface FieldProps {
   label: string;
   /** `title` is for a field that has its own card; `hidden` keeps the label for screen readers only. */
@@ -65,7 +68,7 @@ export function Field({
           {label}
           {required && (
             <Text variant={textVariant} color="critical">
-              {' *'}
+              {REQUIRED_MARK}
             </Text>
           )}
         </Text>
