@@ -1,4 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import type { components } from '../../src/api/schema';
+import type { MutationType, PayloadOf } from '../../src/types/mutations';
+
+type Schemas = components['schemas'];
+type Session = Schemas['LoginResponse'];
+type Entity = Schemas['Change']['entity'];
+type RecordOf<E extends Entity> = NonNullable<Extract<Schemas['Change'], { entity: E }>['record']>;
 
 
 const MUTATION_BATCH_SIZE = 100;
@@ -11,18 +18,13 @@ export interface Credentials {
 interface MutationOptions {
   id?: string;
   occurredAt?: string;
-  location?: { lat: number; lng: number };
+  location?: Schemas['DeviceLocation'];
 }
 
 interface ItemResults {
   results: { statusCode: number }[];
 }
 
-interface Session {
-  token: string;
-  regionIds: string[];
-  user: { id: string; name: string; email: string };
-}
 
 /** Sends `body` as JSON, or as multipart if it is `FormData`. Rejects unless the status is 2xx. */
 async function sendRequest<Result>(method: string, url: string, token: string | null, body?: object): Promise<Result> {
@@ -39,7 +41,7 @@ async function sendRequest<Result>(method: string, url: string, token: string | 
   if (!response.ok) {
     throw new Error(`${method} ${url} failed: status=${response.status} ${text}`);
   }
-  return text ? JSON.parse(text) : undefined;
+  return JSON.parse(text || 'null');
 }
 
 function assertAllAccepted({ results }: ItemResults, items: object[]): void {
@@ -49,7 +51,7 @@ function assertAllAccepted({ results }: ItemResults, items: object[]): void {
   }
 }
 
-export function buildMutation(type: string, payload: object, options: MutationOptions = {}) {
+export function buildMutation<T extends MutationType>(type: T, payload: PayloadOf<T>, options: MutationOptions = {}) {
   return { id: randomUUID(), type, occurredAt: new Date().toISOString(), payload, ...options };
 }
 
@@ -112,27 +114,32 @@ export class ApiClient {
   }
 
   /** Returns the mutation's id, which a later ticket mutation names as `baseUpdateId`. */
-  async sendMutation(type: string, payload: object, options?: MutationOptions): Promise<string> {
+  async sendMutation<T extends MutationType>(type: T, payload: PayloadOf<T>, options?: MutationOptions): Promise<string> {
     const mutation = buildMutation(type, payload, options);
     await this.sendMutations([mutation]);
     return mutation.id;
   }
 
   /** Returns the records of `entity` that a new replica of this user would hold. */
-  async listRecords(entity: string): Promise<any[]> {
-    const records = new Map<string, any>();
+  async listRecords<E extends Entity>(entity: E): Promise<RecordOf<E>[]> {
+    const records = new Map<string, RecordOf<E>>();
     let query = '';
-    let page: any;
+    let page: Schemas['ChangesResponse'];
     do {
       page = await this.request('GET', `/changes${query}`);
       for (const change of page.changes) {
-        if (change.entity === entity) {
-          records.set(change.id, change.record);
+        if (change.entity !== entity) {
+          continue;
+        }
+        if (change.record === null) {
+          records.delete(change.id);
+        } else {
+          records.set(change.id, change.record as RecordOf<E>);
         }
       }
       query = `?since=${encodeURIComponent(page.cursor)}`;
     } while (page.hasMore);
-    return [...records.values()].filter(record => record !== null);
+    return [...records.values()];
   }
 
   /** Invites a user, accepts the invitation, and returns that user's client. */

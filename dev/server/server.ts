@@ -69,12 +69,17 @@ export async function createOrganisation(
   );
 }
 
-export async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
+/** Binds and releases `requestedPort`, or any free port if it is 0. Rejects if it is in use. */
+async function probePort(requestedPort: number): Promise<number> {
+  const listener = createServer().listen(requestedPort, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
   await once(listener.close(), 'close');
   return port;
+}
+
+export function findFreePort(): Promise<number> {
+  return probePort(0);
 }
 
 function hasExited(child: ChildProcess): boolean {
@@ -96,6 +101,8 @@ async function waitUntilHealthy(url: string, child: ChildProcess): Promise<boole
 
 /** Starts uvicorn. Its output is appended to `logPath`, or else shown in the terminal. */
 export async function startServer(settings: ServerSettings, port: number, logPath?: string): Promise<RunningServer> {
+  // Otherwise another process on this port could answer the health check.
+  await probePort(port);
   const output = logPath ? openSync(logPath, 'a') : 'inherit';
   const child = spawn(
     PYTHON_PATH,

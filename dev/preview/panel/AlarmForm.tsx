@@ -54,7 +54,7 @@ export function AlarmForm({
   return (
     <section>
       <h2>Alarm at {siteCode}</h2>
-      <SegmentedControl
+      <SegmentedControl<Severity>
         label="Severity"
         options={{ critical: 'Critical', major: 'Major', minor: 'Minor' }}
         value={severity}
