@@ -5,7 +5,7 @@ from uuid import UUID
 from mastline.changes.entities import Record
 from mastline.changes.mutations import Mutation, TargetPayload
 from mastline.core.schemas import ApiModel, CalendarDate, Name, OptionalName, omittable
-from mastline.models.assets import AssetCategory, AssetStatus
+from mastline.models.assets import AssetCategory, AssetEventKind, AssetStatus, AuditResult
 
 
 class AssetRecord(Record):
@@ -17,6 +17,52 @@ class AssetRecord(Record):
     installed_on: date | None
     status: AssetStatus
     last_audited_at: datetime | None
+
+
+class AssetEventRecord(Record):
+    """`siteId` is the asset's current site; `eventSiteCode` is where the event took place."""
+
+    site_id: UUID
+    asset_id: UUID
+    kind: AssetEventKind
+    at: datetime
+    user_id: UUID | None
+    event_site_code: str
+    from_site_code: str | None
+    duplicate_site_code: str | None
+    status_to: AssetStatus | None
+    audit_result: AuditResult | None
+    task_id: UUID | None
+
+
+class AssetEventPage(ApiModel):
+    events: list[AssetEventRecord]
+    next_offset: int | None
+
+
+class SerialMatch(ApiModel):
+    """An installed asset with the requested serial, possibly outside the caller's sites."""
+
+    asset_id: UUID
+    type: str
+    make: str
+    serial: str
+    site_id: UUID
+    site_code: str
+
+
+class AssetCheck(ApiModel):
+    asset_id: UUID
+    result: AuditResult
+
+
+class AuditedAsset(AssetCheck):
+    """An audit's result for one asset, described as it was when the audit arrived."""
+
+    type: str
+    make: str
+    serial: str
+    duplicate_site_code: str | None
 
 
 class AssetCreatePayload(ApiModel):

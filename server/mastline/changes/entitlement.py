@@ -9,6 +9,7 @@ from sqlmodel import col, func, or_
 from mastline.core.limits import RETENTION_PERIOD
 from mastline.models.accounts import User
 from mastline.models.sites import Site
+from mastline.models.tasks import ScheduledTask
 from mastline.models.tickets import Ticket
 
 
@@ -30,7 +31,10 @@ def select_entitlements(now: datetime) -> Subquery:
     ticket_sites = select(col(Ticket.assignee_id), col(Ticket.site_id)).where(
         or_(col(Ticket.closed_at).is_(None), col(Ticket.closed_at) > retention_start)
     )
-    technician_sites = union_all(own_sites, ticket_sites).subquery()
+    task_sites = select(col(ScheduledTask.assignee_id), col(ScheduledTask.site_id)).where(
+        or_(col(ScheduledTask.ended_at).is_(None), col(ScheduledTask.ended_at) > retention_start)
+    )
+    technician_sites = union_all(own_sites, ticket_sites, task_sites).subquery()
     technician_id, site_id = technician_sites.c
     return union_all(
         supervised_sites.where(col(User.active)),
