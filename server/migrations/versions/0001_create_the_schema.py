@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -27,6 +28,14 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_change_scope_id_sequence"), "change", ["scope_id", "sequence"], unique=False
+    )
+    op.create_table(
+        "erp_exported_record",
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("entity", sa.String(), nullable=False),
+        sa.Column("digest", sa.LargeBinary(), nullable=False),
+        sa.Column("export_sequence", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("record_id", "entity", name=op.f("pk_erp_exported_record")),
     )
     op.create_table(
         "organisation",
@@ -83,6 +92,62 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("org_id", name=op.f("pk_change_counter")),
     )
     op.create_table(
+        "checklist_template",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisation.id"], name=op.f("fk_checklist_template_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_template")),
+    )
+    op.create_index(
+        op.f("ix_checklist_template_org_id"), "checklist_template", ["org_id"], unique=False
+    )
+    op.create_table(
+        "erp_destination",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.String(), nullable=True),
+        sa.Column("signing_secret", sa.String(), nullable=False),
+        sa.Column("enabled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisation.id"], name=op.f("fk_erp_destination_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", name=op.f("pk_erp_destination")),
+    )
+    op.create_table(
+        "erp_export",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("trigger", sa.String(), nullable=False),
+        sa.Column("status", sa.String(), nullable=False),
+        sa.Column("from_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("from_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("to_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("record_count", sa.Integer(), nullable=False),
+        sa.Column("part_count", sa.Integer(), nullable=False),
+        sa.Column("sent_part_count", sa.Integer(), nullable=False),
+        sa.Column("failure_reason", sa.String(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["org_id"], ["organisation.id"], name=op.f("fk_erp_export_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_erp_export")),
+    )
+    op.create_index(
+        op.f("ix_erp_export_org_id_number"), "erp_export", ["org_id", "number"], unique=True
+    )
+    op.create_index(
+        "uq_erp_export_pending",
+        "erp_export",
+        ["org_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "region",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -136,6 +201,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_session")),
     )
     op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
+    op.create_table(
+        "checklist_version",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "items", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["template_id"],
+            ["checklist_template.id"],
+            name=op.f("fk_checklist_version_template_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_version")),
+    )
+    op.create_index(
+        op.f("ix_checklist_version_template_id_version"),
+        "checklist_version",
+        ["template_id", "version"],
+        unique=True,
+    )
+    op.create_table(
+        "erp_export_part",
+        sa.Column("export_id", sa.Uuid(), nullable=False),
+        sa.Column("part_number", sa.Integer(), nullable=False),
+        sa.Column("compressed_records", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["export_id"], ["erp_export.id"], name=op.f("fk_erp_export_part_export_id")
+        ),
+        sa.PrimaryKeyConstraint("export_id", "part_number", name=op.f("pk_erp_export_part")),
+    )
     op.create_table(
         "notification",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -217,6 +314,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_asset")),
     )
     op.create_index(op.f("ix_asset_org_id"), "asset", ["org_id"], unique=False)
+    op.create_index(
+        "ix_asset_serial", "asset", ["org_id", sa.literal_column("lower(serial)")], unique=False
+    )
     op.create_index(op.f("ix_asset_site_id"), "asset", ["site_id"], unique=False)
     op.create_table(
         "photo",
@@ -241,6 +341,77 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_photo_owner_id"), "photo", ["owner_id"], unique=False)
     op.create_index(op.f("ix_photo_sha256"), "photo", ["sha256"], unique=False)
+    op.create_table(
+        "scheduled_task",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("former_assignee_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("due_on", sa.Date(), nullable=False),
+        sa.Column("repeat_days", sa.Integer(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=False),
+        sa.Column("successor_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("template_version_id", sa.Uuid(), nullable=True),
+        sa.Column("started_by", sa.Uuid(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("start_lat", sa.Float(), nullable=True),
+        sa.Column("start_lng", sa.Float(), nullable=True),
+        sa.Column("start_distance_m", sa.Float(), nullable=True),
+        sa.Column("submitted_by", sa.Uuid(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["user_account.id"], name=op.f("fk_scheduled_task_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisation.id"], name=op.f("fk_scheduled_task_org_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_scheduled_task_site_id")),
+        sa.ForeignKeyConstraint(
+            ["started_by"], ["user_account.id"], name=op.f("fk_scheduled_task_started_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["submitted_by"], ["user_account.id"], name=op.f("fk_scheduled_task_submitted_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["checklist_template.id"], name=op.f("fk_scheduled_task_template_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_version_id"],
+            ["checklist_version.id"],
+            name=op.f("fk_scheduled_task_template_version_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scheduled_task")),
+    )
+    op.create_index(
+        op.f("ix_scheduled_task_assignee_id_ended_at"),
+        "scheduled_task",
+        ["assignee_id", "ended_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_scheduled_task_due_on",
+        "scheduled_task",
+        ["due_on"],
+        unique=False,
+        postgresql_where=sa.text("status = 'scheduled'"),
+    )
+    op.create_index(
+        op.f("ix_scheduled_task_site_id_due_on"),
+        "scheduled_task",
+        ["site_id", "due_on"],
+        unique=False,
+    )
     op.create_table(
         "alarm",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -278,6 +449,100 @@ def upgrade() -> None:
         unique=True,
         postgresql_nulls_not_distinct=True,
         postgresql_where=sa.text("cleared_at IS NULL"),
+    )
+    op.create_table(
+        "asset_event",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("event_site_id", sa.Uuid(), nullable=False),
+        sa.Column("event_site_code", sa.String(), nullable=False),
+        sa.Column("from_site_code", sa.String(), nullable=True),
+        sa.Column("duplicate_site_code", sa.String(), nullable=True),
+        sa.Column("status_to", sa.String(), nullable=True),
+        sa.Column("audit_result", sa.String(), nullable=True),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("from_site_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["asset_id"], ["asset.id"], name=op.f("fk_asset_event_asset_id")),
+        sa.ForeignKeyConstraint(
+            ["event_site_id"], ["site.id"], name=op.f("fk_asset_event_event_site_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["from_site_id"], ["site.id"], name=op.f("fk_asset_event_from_site_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_asset_event_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_asset_event")),
+    )
+    op.create_index(
+        op.f("ix_asset_event_asset_id_at"), "asset_event", ["asset_id", "at"], unique=False
+    )
+    op.create_table(
+        "task_start",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("template_version_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("distance_m", sa.Float(), nullable=False),
+        sa.Column("is_location_mocked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["scheduled_task.id"], name=op.f("fk_task_start_task_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_version_id"],
+            ["checklist_version.id"],
+            name=op.f("fk_task_start_template_version_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_task_start_user_id")
+        ),
+        sa.PrimaryKeyConstraint("task_id", "user_id", name=op.f("pk_task_start")),
+    )
+    op.create_table(
+        "task_submission",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("template_version_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "audit", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("start_lat", sa.Float(), nullable=True),
+        sa.Column("start_lng", sa.Float(), nullable=True),
+        sa.Column("start_distance_m", sa.Float(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("distance_m", sa.Float(), nullable=False),
+        sa.Column("is_location_mocked", sa.Boolean(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_task_submission_site_id")),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["scheduled_task.id"], name=op.f("fk_task_submission_task_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_version_id"],
+            ["checklist_version.id"],
+            name=op.f("fk_task_submission_template_version_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_task_submission_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task_submission")),
+    )
+    op.create_index(
+        op.f("ix_task_submission_task_id"), "task_submission", ["task_id"], unique=False
     )
     op.create_table(
         "ticket",
