@@ -31,8 +31,9 @@ const webBranch = {
   message:
     'The app has no browser code. Add a stand-in to dev/preview instead.',
 };
+// A three-digit colour must contain a letter, because `#142` is a ticket number.
 const colourPattern =
-  '/#([0-9a-f]{6}|[0-9a-f]{8})\\b|^#[0-9a-f]{3}$|\\b(rgb|hsl)a?\\(/i';
+  '/#([0-9a-f]{6}|[0-9a-f]{8})\\b|^#(?=.*[a-f])[0-9a-f]{3}$|\\b(rgb|hsl)a?\\(/i';
 const colourLiteral = {
   selector: `Literal[value=${colourPattern}], TemplateElement[value.raw=${colourPattern}]`,
   message: 'Take colours from src/theme.',

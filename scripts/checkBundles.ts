@@ -44,6 +44,7 @@ function checkBundle(platform: string, outputDirectory: string): void {
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${outputDirectory}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
 

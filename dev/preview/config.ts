@@ -1,6 +1,3 @@
-/** The path of the preview's origin under which Vite proxies the API. */
-export const API_PATH = '/api';
-
 export const PHONE_SIZE = { width: 390, height: 844 };
 
 export const DEFAULT_POSITION = { lat: 6.6018, lng: 3.3515 };

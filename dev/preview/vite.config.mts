@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { API_PATH, type PanelConfig } from './config.ts';
+import { API_PATH } from './apiPath.mts';
+import type { PanelConfig } from './config.ts';
 
 // Libraries ship their browser builds as `.web.*` files. The app has none.
 const sourceExtensions = ['.mjs', '.js', '.ts', '.tsx', '.json'];

@@ -7,7 +7,7 @@ import type {
   Services,
   SystemActions,
 } from '../../../src/services/types';
-import { API_PATH } from '../config';
+import { API_PATH } from '../apiPath.mts';
 import { DatePicker } from './DatePicker';
 import { deviceControls, type DeviceState } from './deviceState';
 import { drawPhoto } from './drawPhoto';

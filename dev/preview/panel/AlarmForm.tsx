@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { API_PATH } from '../config';
+import { API_PATH } from '../apiPath.mts';
 import { SegmentedControl } from './SegmentedControl';
 
 const alarms = {
