@@ -10,6 +10,13 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "attempt_counter",
+        sa.Column("key_hash", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_attempt_counter")),
+    )
+    op.create_table(
         "change",
         sa.Column("record_id", sa.Uuid(), nullable=False),
         sa.Column("entity", sa.String(), nullable=False),
@@ -148,11 +155,28 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "reading_batch",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisation.id"], name=op.f("fk_reading_batch_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reading_batch")),
+    )
+    op.create_index(
+        op.f("ix_reading_batch_org_id_sequence"),
+        "reading_batch",
+        ["org_id", "sequence"],
+        unique=False,
+    )
+    op.create_table(
         "region",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
         sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["org_id"], ["organisation.id"], name=op.f("fk_region_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_region")),
     )
@@ -178,6 +202,23 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_user_account_email")),
     )
     op.create_index(op.f("ix_user_account_org_id"), "user_account", ["org_id"], unique=False)
+    op.create_table(
+        "account_code",
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("purpose", sa.String(), nullable=False),
+        sa.Column("issued_by", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["issued_by"], ["user_account.id"], name=op.f("fk_account_code_issued_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_account_code_user_id")
+        ),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_account_code")),
+    )
+    op.create_index(op.f("ix_account_code_user_id"), "account_code", ["user_id"], unique=False)
     op.create_table(
         "applied_mutation",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -262,6 +303,13 @@ def upgrade() -> None:
         ["deduplication_key", "created_at"],
         unique=False,
     )
+    op.create_index(
+        "ix_notification_unread",
+        "notification",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL AND emailed_at IS NULL"),
+    )
     op.create_table(
         "site",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -296,6 +344,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("archived_at IS NULL"),
     )
     op.create_table(
+        "analysis_request",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("earliest_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_routine", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_analysis_request_site_id")),
+        sa.PrimaryKeyConstraint("site_id", name=op.f("pk_analysis_request")),
+    )
+    op.create_table(
         "asset",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -318,6 +374,111 @@ def upgrade() -> None:
         "ix_asset_serial", "asset", ["org_id", sa.literal_column("lower(serial)")], unique=False
     )
     op.create_index(op.f("ix_asset_site_id"), "asset", ["site_id"], unique=False)
+    op.create_table(
+        "fuel_analysis",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("tank_capacity_l", sa.Float(), nullable=False),
+        sa.Column("burn_rate_lph", sa.Float(), nullable=True),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("sensor_level_l", sa.Float(), nullable=True),
+        sa.Column("sensor_level_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sensor_fault_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "consumption", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_fuel_analysis_site_id")),
+        sa.PrimaryKeyConstraint("site_id", name=op.f("pk_fuel_analysis")),
+    )
+    op.create_table(
+        "fuel_audit",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fuel_level_pct", sa.Float(), nullable=False),
+        sa.Column("hour_meter", sa.Float(), nullable=False),
+        sa.Column("tank_capacity_l", sa.Float(), nullable=False),
+        sa.Column(
+            "ledger", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_fuel_audit_site_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_fuel_audit_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fuel_audit")),
+    )
+    op.create_index(op.f("ix_fuel_audit_site_id_at"), "fuel_audit", ["site_id", "at"], unique=False)
+    op.create_table(
+        "fuel_fill",
+        sa.Column("validation", sa.String(), nullable=False),
+        sa.Column("reject_reason", sa.String(), nullable=True),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("litres", sa.Float(), nullable=False),
+        sa.Column("level_before_pct", sa.Float(), nullable=False),
+        sa.Column("level_after_pct", sa.Float(), nullable=False),
+        sa.Column("hour_meter", sa.Float(), nullable=False),
+        sa.Column("receipt_photo_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("accuracy_m", sa.Float(), nullable=True),
+        sa.Column("is_location_mocked", sa.Boolean(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tank_capacity_l", sa.Float(), nullable=False),
+        sa.Column("distance_m", sa.Float(), nullable=False),
+        sa.Column("was_site_archived", sa.Boolean(), nullable=False),
+        sa.Column("receipt_sha256", sa.String(), nullable=True),
+        sa.Column("is_receipt_duplicate", sa.Boolean(), nullable=False),
+        sa.Column("is_receipt_overdue", sa.Boolean(), nullable=False),
+        sa.Column("measured_litres", sa.Float(), nullable=True),
+        sa.Column("sensor_tolerance_litres", sa.Float(), nullable=True),
+        sa.Column(
+            "checks", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("has_been_approved", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["decided_by"], ["user_account.id"], name=op.f("fk_fuel_fill_decided_by")
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisation.id"], name=op.f("fk_fuel_fill_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_fuel_fill_site_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_fuel_fill_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fuel_fill")),
+    )
+    op.create_index(
+        "ix_fuel_fill_awaiting_receipt",
+        "fuel_fill",
+        ["received_at"],
+        unique=False,
+        postgresql_where=sa.text("receipt_sha256 IS NULL AND NOT is_receipt_overdue"),
+    )
+    op.create_index(
+        op.f("ix_fuel_fill_receipt_sha256"), "fuel_fill", ["receipt_sha256"], unique=False
+    )
+    op.create_index(
+        op.f("ix_fuel_fill_site_id_at_id"), "fuel_fill", ["site_id", "at", "id"], unique=False
+    )
+    op.create_table(
+        "fuel_loss",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("litres", sa.Float(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("detected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_fuel_loss_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fuel_loss")),
+    )
+    op.create_index(
+        op.f("ix_fuel_loss_site_id_ended_at"), "fuel_loss", ["site_id", "ended_at"], unique=False
+    )
     op.create_table(
         "photo",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -413,6 +574,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "sensor_day",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("litres", sa.Float(), nullable=False),
+        sa.Column("coverage", sa.Float(), nullable=False),
+        sa.Column("is_estimated", sa.Boolean(), nullable=False),
+        sa.Column("filled_l", sa.Float(), nullable=False),
+        sa.Column("lost_l", sa.Float(), nullable=False),
+        sa.Column("run_hours", sa.Float(), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_sensor_day_site_id")),
+        sa.PrimaryKeyConstraint("site_id", "day", name=op.f("pk_sensor_day")),
+    )
+    op.create_table(
         "alarm",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -479,6 +653,78 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_asset_event_asset_id_at"), "asset_event", ["asset_id", "at"], unique=False
+    )
+    op.create_table(
+        "power_reading",
+        sa.Column("validation", sa.String(), nullable=False),
+        sa.Column("reject_reason", sa.String(), nullable=True),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("source", sa.String(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("grid_kwh", sa.Float(), nullable=True),
+        sa.Column("dg_run_hours", sa.Float(), nullable=True),
+        sa.Column("battery_v", sa.Float(), nullable=True),
+        sa.Column("fuel_level_pct", sa.Float(), nullable=True),
+        sa.Column("lat", sa.Float(), nullable=True),
+        sa.Column("lng", sa.Float(), nullable=True),
+        sa.Column("distance_m", sa.Float(), nullable=True),
+        sa.Column(
+            "flags", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("excluded_measures", sa.ARRAY(sa.String()), nullable=True),
+        sa.Column("is_replicated", sa.Boolean(), nullable=False),
+        sa.Column("queue_entry_id", sa.Uuid(), nullable=True),
+        sa.Column("repeat_count", sa.Integer(), nullable=False),
+        sa.Column("last_repeated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_been_approved", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["asset_id"], ["asset.id"], name=op.f("fk_power_reading_asset_id")),
+        sa.ForeignKeyConstraint(
+            ["batch_id"], ["reading_batch.id"], name=op.f("fk_power_reading_batch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by"], ["user_account.id"], name=op.f("fk_power_reading_decided_by")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_power_reading_site_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_power_reading_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_power_reading")),
+    )
+    op.create_index(op.f("ix_power_reading_batch_id"), "power_reading", ["batch_id"], unique=False)
+    op.create_index(
+        "ix_power_reading_repeat",
+        "power_reading",
+        ["queue_entry_id"],
+        unique=False,
+        postgresql_where=sa.text("queue_entry_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_power_reading_replicated",
+        "power_reading",
+        ["site_id", "at"],
+        unique=False,
+        postgresql_where=sa.text("is_replicated"),
+    )
+    op.create_index(
+        "ix_power_reading_sensor_sample",
+        "power_reading",
+        ["site_id", "at"],
+        unique=False,
+        postgresql_include=["fuel_level_pct", "dg_run_hours", "excluded_measures"],
+        postgresql_where=sa.text("source = 'integration' AND fuel_level_pct BETWEEN 0 AND 100"),
+    )
+    op.create_index(
+        "uq_power_reading_event",
+        "power_reading",
+        ["site_id", "at", "source", "asset_id"],
+        unique=True,
+        postgresql_nulls_not_distinct=True,
     )
     op.create_table(
         "task_start",
