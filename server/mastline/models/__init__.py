@@ -7,6 +7,7 @@ from mastline.models import (  # noqa: F401
     changes,
     erp,
     fuel,
+    jobs,
     notifications,
     photos,
     readings,
