@@ -45,6 +45,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("record_id", "entity", name=op.f("pk_erp_exported_record")),
     )
     op.create_table(
+        "job_run",
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_successful", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_job_run")),
+    )
+    op.create_table(
         "organisation",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
@@ -181,6 +188,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_region")),
     )
     op.create_index(op.f("ix_region_org_id"), "region", ["org_id"], unique=False)
+    op.create_table(
+        "ticket_counter",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisation.id"], name=op.f("fk_ticket_counter_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", name=op.f("pk_ticket_counter")),
+    )
     op.create_table(
         "user_account",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -599,7 +615,9 @@ def upgrade() -> None:
         sa.Column("occurrence_count", sa.Integer(), nullable=False),
         sa.Column("raised_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_raised_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_raise_time_estimated", sa.Boolean(), nullable=False),
         sa.Column("cleared_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_cleared_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("acknowledged_by", sa.Uuid(), nullable=True),
         sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -609,6 +627,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["org_id"], ["organisation.id"], name=op.f("fk_alarm_org_id")),
         sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_alarm_site_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_alarm")),
+    )
+    op.create_index(
+        op.f("ix_alarm_asset_id"),
+        "alarm",
+        ["asset_id"],
+        unique=False,
+        postgresql_where=sa.text("asset_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_alarm_site_id_code_cleared_at"),
@@ -791,6 +816,13 @@ def upgrade() -> None:
         op.f("ix_task_submission_task_id"), "task_submission", ["task_id"], unique=False
     )
     op.create_table(
+        "alarm_alias",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("alarm_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["alarm_id"], ["alarm.id"], name=op.f("fk_alarm_alias_alarm_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alarm_alias")),
+    )
+    op.create_table(
         "ticket",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -813,6 +845,7 @@ def upgrade() -> None:
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("overdue_notified_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["alarm_id"], ["alarm.id"], name=op.f("fk_ticket_alarm_id")),
         sa.ForeignKeyConstraint(["asset_id"], ["asset.id"], name=op.f("fk_ticket_asset_id")),
         sa.ForeignKeyConstraint(
@@ -826,14 +859,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket")),
     )
     op.create_index(
+        op.f("ix_ticket_asset_id"),
+        "ticket",
+        ["asset_id"],
+        unique=False,
+        postgresql_where=sa.text("asset_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_ticket_assignee_id_closed_at"),
         "ticket",
         ["assignee_id", "closed_at"],
         unique=False,
     )
+    op.create_index(
+        "ix_ticket_awaiting_overdue_notification",
+        "ticket",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "overdue_notified_at IS NULL AND resolved_at IS NULL AND closed_at IS NULL"
+        ),
+    )
     op.create_index(op.f("ix_ticket_org_id_number"), "ticket", ["org_id", "number"], unique=True)
     op.create_index(
-        op.f("ix_ticket_site_id_alarm_code"), "ticket", ["site_id", "alarm_code"], unique=False
+        op.f("ix_ticket_site_id_alarm_code_closed_at"),
+        "ticket",
+        ["site_id", "alarm_code", "closed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ticket_site_id_external_id"),
+        "ticket",
+        ["site_id", "external_id"],
+        unique=True,
+        postgresql_where=sa.text("external_id IS NOT NULL"),
     )
     op.create_table(
         "ticket_update",
@@ -845,6 +904,7 @@ def upgrade() -> None:
         sa.Column("text", sa.String(), nullable=False),
         sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("status_to", sa.String(), nullable=True),
+        sa.Column("base_update_id", sa.Uuid(), nullable=True),
         sa.Column("assignee_id", sa.Uuid(), nullable=True),
         sa.Column("lat", sa.Float(), nullable=True),
         sa.Column("lng", sa.Float(), nullable=True),
