@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, nullcontext
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
@@ -15,15 +15,19 @@ from mastline.core.body_limit import BodyLimitMiddleware
 from mastline.core.database import MAX_REQUEST_SESSION_COUNT
 from mastline.core.error_handlers import register_error_handlers
 from mastline.core.limits import MAX_IMPORT_BYTES, MAX_PHOTO_BYTES
+from mastline.core.logs import configure_logging
 from mastline.core.schemas import ErrorBody
 from mastline.core.settings import get_settings
+from mastline.core.settings_check import SettingsCheckMiddleware
 from mastline.erp import router as erp
 from mastline.fuel import router as fuel
 from mastline.imports import router as imports
 from mastline.integration import readings_router
 from mastline.integration import router as integration
+from mastline.scheduler import JOBS, run_scheduler
 from mastline.sync import live
 from mastline.sync import router as sync
+from mastline.sync.live_hub import LiveHub
 from mastline.tasks import router as tasks
 from mastline.tickets import router as tickets
 from mastline.web import router as web
@@ -56,9 +60,11 @@ UPLOAD_LIMITS = {
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    get_settings()
+    configure_logging()
     app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSION_COUNT)
-    yield
+    app.state.live_hub = LiveHub()
+    with run_scheduler(JOBS.values()) if get_settings().scheduler_enabled else nullcontext():
+        yield
 
 
 def create_app() -> FastAPI:
@@ -75,6 +81,7 @@ def create_app() -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(BodyLimitMiddleware, upload_limits=UPLOAD_LIMITS)
+    app.add_middleware(SettingsCheckMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -5,10 +5,10 @@ import secrets
 from uuid import UUID
 
 from sqlalchemy import text
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
 from mastline.changes.context import WriteContext
-from mastline.core.errors import UnauthenticatedError
+from mastline.core.errors import NotFoundError, UnauthenticatedError
 from mastline.models.accounts import ApiKey
 
 KEY_PREFIX = "mlk_"
@@ -30,6 +30,20 @@ def create_api_key(context: WriteContext, name: str) -> tuple[ApiKey, str]:
     )
     context.session.add(api_key)
     return api_key, key
+
+
+def list_api_keys(session: Session, org_id: UUID) -> list[ApiKey]:
+    statement = select(ApiKey).where(ApiKey.org_id == org_id)
+    return list(session.exec(statement.order_by(col(ApiKey.created_at).desc())))
+
+
+def revoke_api_key(context: WriteContext, api_key_id: UUID) -> None:
+    api_key = context.session.get(ApiKey, api_key_id)
+    if api_key is None or api_key.org_id != context.org_id:
+        raise NotFoundError(
+            "api_key_not_found", "This API key no longer exists", f"api_key_id={api_key_id}"
+        )
+    api_key.revoked_at = api_key.revoked_at or context.now
 
 
 def authenticate_api_key(session: Session, key: str) -> UUID:

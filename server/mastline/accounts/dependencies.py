@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from mastline.accounts.api_keys import authenticate_api_key
@@ -40,3 +40,11 @@ def provide_integration_context(
 
 UserContext = Annotated[UserWriteContext, Depends(provide_user_context)]
 IntegrationContext = Annotated[WriteContext, Depends(provide_integration_context)]
+
+
+async def provide_client_address(request: Request) -> str:
+    """Behind a trusted proxy, uvicorn has already replaced this with the forwarded address."""
+    return request.client.host if request.client else ""
+
+
+ClientAddress = Annotated[str, Depends(provide_client_address)]

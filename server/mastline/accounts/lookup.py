@@ -2,16 +2,28 @@
 
 from uuid import UUID
 
+from sqlmodel import col, select
+from sqlmodel.sql.expression import SelectOfScalar
+
 from mastline.changes.context import UserWriteContext, WriteContext
 from mastline.core.errors import InvalidInputError, NotFoundError
 from mastline.models.accounts import Region, User
 
 
+def select_regions(org_id: UUID) -> SelectOfScalar[Region]:
+    """Select the organisation's regions that are not deleted."""
+    return select(Region).where(Region.org_id == org_id, col(Region.archived_at).is_(None))
+
+
 def get_managed_region(context: UserWriteContext, region_id: UUID) -> Region:
-    region = context.session.get(Region, region_id)
+    """Return one of the actor's regions. The shared lock orders this against its deletion."""
+    region = context.session.get(
+        Region, region_id, with_for_update={"read": True, "key_share": True}
+    )
     if (
         region is None
         or region.org_id != context.org_id
+        or region.archived_at is not None
         or not context.actor.manages_region(region_id)
     ):
         raise NotFoundError(

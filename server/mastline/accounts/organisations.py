@@ -1,5 +1,6 @@
 from sqlmodel import Session
 
+from mastline.accounts.members import add_user
 from mastline.changes.context import WriteContext
 from mastline.core.clock import get_now
 from mastline.models.accounts import Organisation, Region, User
@@ -34,9 +35,9 @@ def create_organisation(
         password_hash=admin_password_hash,
         created_at=context.now,
     )
-    session.add_all([ChangeCounter(org_id=organisation.id), region, admin])
+    session.add_all([ChangeCounter(org_id=organisation.id), region])
+    add_user(context, admin)
     context.record_change("organisation", organisation.id, organisation.id)
     context.record_change("region", region.id, organisation.id)
-    context.record_change("user", admin.id, organisation.id)
     context.commit()
     return admin

@@ -1,16 +1,41 @@
+from datetime import datetime
+from functools import cache
 from typing import Annotated, Literal
 from uuid import UUID
+from zoneinfo import available_timezones
 
-from pydantic import StringConstraints
+from email_validator import validate_email
+from pydantic import AfterValidator, Field, StringConstraints
 
 from mastline.changes.entities import Record
 from mastline.changes.mutations import Mutation, TargetPayload
-from mastline.core.schemas import ApiModel, Name, OptionalName, WithoutNul, omittable
+from mastline.core.schemas import ApiModel, Code, Name, OptionalName, WithoutNul, omittable
 from mastline.models.accounts import Role
 from mastline.models.notifications import NotificationKind
 
 MAX_EMAIL_LENGTH = 254
+MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 256
+MAX_USER_REGION_COUNT = 500
+
+
+def validate_email_syntax(email: str) -> str:
+    # `test_environment` admits the reserved `.test` domain, which trial installations use.
+    validate_email(email, check_deliverability=False, test_environment=True)
+    return email
+
+
+@cache
+def load_time_zone_names() -> set[str]:
+    # Some systems list these two files as zones; phones do not know them.
+    return available_timezones() - {"localtime", "Factory"}
+
+
+def validate_time_zone(time_zone: str) -> str:
+    if time_zone not in load_time_zone_names():
+        raise ValueError("must be an IANA time zone name, such as Africa/Lagos")
+    return time_zone
+
 
 EmailLookup = Annotated[
     str,
@@ -18,6 +43,14 @@ EmailLookup = Annotated[
     WithoutNul,
 ]
 Password = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH), WithoutNul]
+NewPassword = Annotated[
+    str,
+    StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH),
+    WithoutNul,
+]
+EmailAddress = Annotated[EmailLookup, AfterValidator(validate_email_syntax)]
+TimeZoneName = Annotated[Name, AfterValidator(validate_time_zone)]
+RegionIds = Annotated[list[UUID], Field(max_length=MAX_USER_REGION_COUNT)]
 
 
 class OrganisationRecord(Record):
@@ -64,3 +97,86 @@ class LoginResponse(ApiModel):
     role: Role
     region_ids: list[UUID]
     user: UserRecord
+
+
+class CodeRedemptionRequest(ApiModel):
+    code: Code
+    password: NewPassword
+
+
+class ForgotPasswordRequest(ApiModel):
+    email: EmailLookup
+
+
+class ForgotPasswordResponse(ApiModel):
+    """Without email, only a supervisor can issue a reset code."""
+
+    is_email_available: bool
+
+
+class ChangePasswordRequest(ApiModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class InvitationRequest(ApiModel):
+    name: Name
+    email: EmailAddress
+    role: Role
+    region_ids: RegionIds
+    is_admin: bool = False
+
+
+class IssuedCodeResponse(ApiModel):
+    """`code` is shown once. `isEmailed` is false on a server without SMTP."""
+
+    user_id: UUID
+    code: str
+    expires_at: datetime
+    is_emailed: bool
+
+
+class MemberUpdateRequest(ApiModel):
+    name: Name = omittable()
+    role: Role = omittable()
+    is_admin: bool = omittable()
+    region_ids: RegionIds = omittable()
+
+
+class RegionCreateRequest(ApiModel):
+    name: Name
+    time_zone: TimeZoneName
+
+
+class RegionUpdateRequest(ApiModel):
+    name: Name = omittable()
+    time_zone: TimeZoneName = omittable()
+
+
+class ApiKeyCreateRequest(ApiModel):
+    name: Name
+
+
+class ApiKeySummary(ApiModel):
+    id: UUID
+    name: str
+    created_at: datetime
+    revoked_at: datetime | None
+
+
+class CreatedApiKey(ApiKeySummary):
+    """`key` is shown once."""
+
+    key: str
+
+
+class ApiKeyList(ApiModel):
+    api_keys: list[ApiKeySummary]
+
+
+class OrganisationCreateRequest(ApiModel):
+    name: Name
+    time_zone: TimeZoneName
+    admin_name: Name
+    admin_email: EmailAddress
+    password: NewPassword

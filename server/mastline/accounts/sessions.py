@@ -6,9 +6,10 @@ from uuid import UUID
 
 import jwt
 from sqlalchemy import text, update
-from sqlmodel import Session, col
+from sqlmodel import Session, col, delete, func, select
 
 from mastline.changes.actor import Actor
+from mastline.changes.context import LIVE_CHANNEL
 from mastline.core.clock import get_now
 from mastline.core.errors import UnauthenticatedError
 from mastline.core.settings import get_settings
@@ -70,6 +71,15 @@ def authenticate_token(session: Session, token: str) -> Actor:
         is_admin=row.is_admin,
         region_ids=row.region_ids,
     )
+
+
+def revoke_sessions(session: Session, user_id: UUID, auth_session_id: UUID | None = None) -> None:
+    """Revoke one session of the user, or all of them. Their live connections close on commit."""
+    statement = delete(AuthSession).where(col(AuthSession.user_id) == user_id)
+    if auth_session_id is not None:
+        statement = statement.where(col(AuthSession.id) == auth_session_id)
+    session.exec(statement)
+    session.exec(select(func.pg_notify(LIVE_CHANNEL, str(user_id))))
 
 
 def build_session_expired_error(detail: str) -> UnauthenticatedError:

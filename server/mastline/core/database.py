@@ -7,8 +7,8 @@ from typing import Annotated, Any
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
-from sqlalchemy import ARRAY, ColumnElement, Engine, any_, literal, make_url
-from sqlmodel import Session, col, create_engine
+from sqlalchemy import ARRAY, ColumnElement, Engine, any_, func, literal, make_url
+from sqlmodel import Session, col, create_engine, select
 
 from mastline.core.settings import get_database_url
 
@@ -53,3 +53,14 @@ def match_any(column: Any, values: Iterable[Any]) -> ColumnElement[bool]:  # noq
     attribute: Any = col(column)
     condition: ColumnElement[bool] = attribute == any_(literal(list(values), ARRAY(attribute.type)))
     return condition
+
+
+def acquire_advisory_lock(session: Session, name: str) -> None:
+    """Wait for the lock `name`, and hold it until the transaction ends."""
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+
+
+def try_acquire_advisory_lock(session: Session, name: str) -> bool:
+    """Like `acquire_advisory_lock`, but return False if another transaction holds the lock."""
+    statement = select(func.pg_try_advisory_xact_lock(func.hashtextextended(name, 0)))
+    return bool(session.exec(statement).one())

@@ -14,3 +14,5 @@ class Job:
     name: str
     interval: timedelta
     run: Callable[[Session, datetime], None]
+    # What `run-job` calls instead of `run`, for a job whose `run` waits for a time of day.
+    run_on_demand: Callable[[Session, datetime], None] | None = None

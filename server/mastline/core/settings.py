@@ -2,9 +2,9 @@
 
 from functools import cache
 from pathlib import Path
-from typing import Literal
+from typing import Literal, Self
 
-from pydantic import SecretStr, field_validator
+from pydantic import EmailStr, SecretStr, ValidationError, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -28,7 +28,7 @@ class Settings(DatabaseSettings):
     smtp_port: int = 587
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_from: str | None = None
+    smtp_from: EmailStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     scheduler_enabled: bool = True
 
@@ -41,10 +41,28 @@ class Settings(DatabaseSettings):
             or len(set(value)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
         ):
             raise ValueError(
-                f"SECRET_KEY must be at least {MIN_SECRET_KEY_LENGTH} random characters; "
+                f"must be at least {MIN_SECRET_KEY_LENGTH} random characters; "
                 "generate one with `openssl rand -hex 32`"
             )
         return secret_key
+
+    @model_validator(mode="after")
+    def require_smtp_sender(self) -> Self:
+        if self.smtp_host and not self.smtp_from:
+            raise ValueError("SMTP_FROM is required when SMTP_HOST is set")
+        return self
+
+
+def describe_settings_error(error: ValidationError) -> str:
+    """Return one line that names each invalid environment variable, without its value."""
+    problems = []
+    for details in error.errors():
+        variable_name = "_".join(map(str, details["loc"])).upper()
+        reason = details["msg"].removeprefix("Value error, ")
+        if details["type"] == "missing":
+            reason = "is not set"
+        problems.append(f"{variable_name} {reason}".strip())
+    return f"Invalid settings: {'; '.join(problems)}"
 
 
 @cache

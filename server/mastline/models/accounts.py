@@ -8,6 +8,7 @@ from sqlmodel import Field
 from mastline.models.base import Table, text_list_field, uuid_list_field
 
 Role = Literal["technician", "supervisor"]
+CodePurpose = Literal["invitation", "password_reset"]
 
 
 class Organisation(Table, table=True):
@@ -23,6 +24,8 @@ class Region(Table, table=True):
     org_id: UUID = Field(foreign_key="organisation.id", index=True)
     name: str
     time_zone: str
+    # A deleted region keeps its row, because archived sites still refer to it.
+    archived_at: datetime | None = None
 
 
 class User(Table, table=True):
@@ -66,3 +69,27 @@ class ApiKey(Table, table=True):
     key_hash: str = Field(unique=True)
     created_at: datetime
     revoked_at: datetime | None = None
+
+
+class AccountCode(Table, table=True):
+    """A single-use code that lets its holder set the user's password."""
+
+    __tablename__ = "account_code"
+
+    code_hash: str = Field(primary_key=True)
+    user_id: UUID = Field(foreign_key="user_account.id", index=True)
+    purpose: CodePurpose = Field(sa_type=String)
+    # The supervisor who was shown the code; null if it was only emailed.
+    issued_by: UUID | None = Field(default=None, foreign_key="user_account.id")
+    expires_at: datetime
+    used_at: datetime | None = None
+
+
+class AttemptCounter(Table, table=True):
+    """The attempts counted against one rate limit in its current window."""
+
+    __tablename__ = "attempt_counter"
+
+    key_hash: str = Field(primary_key=True)
+    attempt_count: int
+    expires_at: datetime

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index, String
+from sqlalchemy import Index, String, text
 from sqlmodel import Field
 
 from mastline.models.base import Table
@@ -23,7 +23,14 @@ NotificationTarget = Literal["alarm", "ticket", "scheduledTask", "fuelFill", "po
 
 
 class Notification(Table, table=True):
-    __table_args__ = (Index(None, "deduplication_key", "created_at"),)
+    __table_args__ = (
+        Index(None, "deduplication_key", "created_at"),
+        Index(
+            "ix_notification_unread",
+            "created_at",
+            postgresql_where=text("read_at IS NULL AND emailed_at IS NULL"),
+        ),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     org_id: UUID = Field(foreign_key="organisation.id")
