@@ -37,7 +37,7 @@ class AssetEventRecord(Record):
 
 class AssetEventPage(ApiModel):
     events: list[AssetEventRecord]
-    next_offset: int | None
+    has_more: bool
 
 
 class SerialMatch(ApiModel):

@@ -3,6 +3,7 @@ from typing import Any, Literal
 from uuid import UUID
 
 from sqlalchemy import Index, String, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from mastline.models.base import Table, json_field, uuid_list_field
@@ -71,8 +72,21 @@ class ScheduledTask(Table, table=True):
     start_distance_m: float | None = None
     submitted_by: UUID | None = Field(default=None, foreign_key="user_account.id")
     submitted_at: datetime | None = None
-    answers: dict[str, Any] = json_field()
+    answers: dict[str, Any] = Field(default_factory=dict, sa_type=JSONB)
     photo_ids: list[UUID] = uuid_list_field()
+
+    def add_former_assignee(self, user_id: UUID) -> None:
+        if user_id not in self.former_assignee_ids:
+            self.former_assignee_ids = [*self.former_assignee_ids, user_id]
+
+    def copy_start(self, start: "TaskStart | None") -> None:
+        """Show `start` as the task's run, or no run."""
+        self.template_version_id = start.template_version_id if start else None
+        self.started_by = start.user_id if start else None
+        self.started_at = start.at if start else None
+        self.start_lat = start.lat if start else None
+        self.start_lng = start.lng if start else None
+        self.start_distance_m = start.distance_m if start else None
 
 
 class TaskStart(Table, table=True):
@@ -111,3 +125,10 @@ class TaskSubmission(Table, table=True):
     distance_m: float
     is_location_mocked: bool
     received_at: datetime
+
+    def copy_start(self, start: TaskStart) -> None:
+        self.started_at = start.at
+        self.start_lat = start.lat
+        self.start_lng = start.lng
+        self.start_distance_m = start.distance_m
+        self.is_location_mocked = self.is_location_mocked or start.is_location_mocked

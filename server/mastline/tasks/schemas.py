@@ -8,13 +8,13 @@ from mastline.assets.schemas import AssetCheck, AuditedAsset
 from mastline.changes.entities import Record
 from mastline.changes.mutations import Mutation, TargetPayload
 from mastline.core.schemas import ApiModel, CalendarDate, Code, omittable
+from mastline.fuel.schemas import HourMeter, LevelPct
 from mastline.models.tasks import TaskStatus, TaskType
 from mastline.photos.schemas import PhotoRecord
 from mastline.tasks.checklist_schemas import MAX_ITEM_COUNT, ChecklistAnswer, ChecklistAnswerInput
 
 MAX_REPEAT_DAYS = 3_650
 MAX_AUDITED_ASSET_COUNT = 1_000
-MAX_HOUR_METER = 1_000_000
 MAX_TEMPLATE_VERSION = 1_000_000
 
 RepeatDays = Annotated[int, Field(ge=0, le=MAX_REPEAT_DAYS)]
@@ -78,7 +78,7 @@ class TaskHistoryPage(ApiModel):
     tasks: list[ScheduledTaskRecord]
     submissions: list[TaskSubmissionRecord]
     photos: list[PhotoRecord]
-    next_offset: int | None
+    has_more: bool
 
 
 class TaskCreatePayload(ApiModel):
@@ -116,8 +116,8 @@ def require_unique_asset_ids(checks: list[AssetCheck]) -> list[AssetCheck]:
 class AuditInput(ApiModel):
     """`fuelLevelPct` and `hourMeter` are required at a site with a tank."""
 
-    fuel_level_pct: Annotated[float, Field(ge=0, le=100)] | None = None
-    hour_meter: Annotated[float, Field(ge=0, le=MAX_HOUR_METER)] | None = None
+    fuel_level_pct: LevelPct | None = None
+    hour_meter: HourMeter | None = None
     assets: Annotated[
         list[AssetCheck],
         Field(max_length=MAX_AUDITED_ASSET_COUNT),

@@ -1,0 +1,94 @@
+"""An asset's history, which is replicated at the asset's current site."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Session, col, func, select
+from sqlmodel.sql.expression import SelectOfScalar
+
+from mastline.assets.schemas import AssetEventRecord
+from mastline.changes.actor import Actor
+from mastline.changes.context import WriteContext
+from mastline.core.database import match_any
+from mastline.models.assets import Asset, AssetEvent, AssetEventKind
+from mastline.models.sites import Site
+
+REPLICATED_EVENT_COUNT = 10
+NEWEST_FIRST = (col(AssetEvent.at).desc(), col(AssetEvent.id))
+
+
+def build_asset_event(
+    context: WriteContext,
+    asset: Asset,
+    site: Site,
+    kind: AssetEventKind,
+    at: datetime,
+    **fields: object,
+) -> AssetEvent:
+    """`site` is the asset's current site; `fields` are the columns that belong to `kind`."""
+    event = AssetEvent(
+        asset_id=asset.id,
+        kind=kind,
+        at=at,
+        user_id=context.actor_id,
+        event_site_id=site.id,
+        event_site_code=site.code,
+    )
+    return event.sqlmodel_update(fields)
+
+
+def save_asset_events(context: WriteContext, events: Sequence[AssetEvent]) -> None:
+    context.session.flush()
+    context.session.add_all(events)
+    for event in events:
+        context.record_change("assetEvent", event.id, event.event_site_id)
+
+
+def list_event_ids(session: Session, asset_ids: Collection[UUID]) -> Sequence[UUID]:
+    statement = select(AssetEvent.id).where(match_any(AssetEvent.asset_id, asset_ids))
+    return session.exec(statement).all()
+
+
+def find_assets_with_later_status(
+    session: Session, asset_ids: Collection[UUID], at: datetime
+) -> set[UUID]:
+    """Return the assets whose status changed after `at`: the latest change by time wins."""
+    statement = select(AssetEvent.asset_id).where(
+        match_any(AssetEvent.asset_id, asset_ids),
+        AssetEvent.kind == "status_changed",
+        AssetEvent.at > at,
+    )
+    return set(session.exec(statement))
+
+
+def list_asset_events(
+    session: Session, asset: Asset, *, offset: int, limit: int
+) -> list[AssetEventRecord]:
+    statement = (
+        select(AssetEvent)
+        .where(AssetEvent.asset_id == asset.id)
+        .order_by(*NEWEST_FIRST)
+        .offset(offset)
+        .limit(limit)
+    )
+    return [_build_record(event, asset.site_id) for event in session.exec(statement)]
+
+
+def load_event_records(session: Session, _actor: Actor, ids: list[UUID]) -> list[AssetEventRecord]:
+    statement = (
+        select(AssetEvent, col(Asset.site_id))
+        .join(Asset, col(Asset.id) == AssetEvent.asset_id)
+        .where(match_any(AssetEvent.id, ids), col(Asset.deleted_at).is_(None))
+    )
+    return [_build_record(event, site_id) for event, site_id in session.exec(statement)]
+
+
+def select_expired_event_ids(_now: datetime) -> SelectOfScalar[UUID]:
+    rank = func.row_number().over(partition_by=col(AssetEvent.asset_id), order_by=NEWEST_FIRST)
+    ranked_events = select(col(AssetEvent.id), rank.label("rank")).subquery()
+    return select(ranked_events.c.id).where(ranked_events.c.rank > REPLICATED_EVENT_COUNT)
+
+
+def _build_record(event: AssetEvent, site_id: UUID) -> AssetEventRecord:
+    return AssetEventRecord(**event.model_dump(), site_id=site_id)
