@@ -601,6 +601,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("site_id", "day", name=op.f("pk_sensor_day")),
     )
     op.create_table(
+        "ticket_external_id",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["site.id"], name=op.f("fk_ticket_external_id_site_id")
+        ),
+        sa.PrimaryKeyConstraint("site_id", "external_id", name=op.f("pk_ticket_external_id")),
+    )
+    op.create_table(
         "alarm",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -884,13 +893,6 @@ def upgrade() -> None:
         "ticket",
         ["site_id", "alarm_code", "closed_at"],
         unique=False,
-    )
-    op.create_index(
-        op.f("ix_ticket_site_id_external_id"),
-        "ticket",
-        ["site_id", "external_id"],
-        unique=True,
-        postgresql_where=sa.text("external_id IS NOT NULL"),
     )
     op.create_table(
         "ticket_update",
