@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Literal, NamedTuple
 
+from mastline.core.geometry import MAX_SITE_DISTANCE_M
+
 RUN_HOURS_SLACK = timedelta(minutes=15)
 MAX_BATTERY_V = 70.0
 MAX_TIME_AHEAD = timedelta(minutes=10)
-MAX_DISTANCE_M = 500.0
 # Keeps a value that is exactly on a limit from failing through floating-point error.
 EPSILON = 1e-9
 
@@ -77,8 +78,8 @@ def check_reading(
         minutes_ahead = round((observation.at - now) / minute, 1)
         flags.append(Flag("time_in_future", minutes_ahead, MAX_TIME_AHEAD / minute))
 
-    if observation.distance_m is not None and observation.distance_m > MAX_DISTANCE_M:
-        flags.append(Flag("distance_exceeded", round(observation.distance_m), MAX_DISTANCE_M))
+    if observation.distance_m is not None and observation.distance_m > MAX_SITE_DISTANCE_M:
+        flags.append(Flag("distance_exceeded", round(observation.distance_m), MAX_SITE_DISTANCE_M))
     return flags
 
 

@@ -1,18 +1,15 @@
 """Manual readings, and decisions on readings."""
 
 from datetime import timedelta
-from uuid import UUID
 
 from sqlalchemy import update
 from sqlmodel import col
 
 from mastline.changes.context import UserWriteContext
 from mastline.changes.mutations import require_unused_id
-from mastline.core.errors import InvalidInputError, NotFoundError
+from mastline.core.errors import NotFoundError
 from mastline.core.geometry import compute_distance_m
-from mastline.models.assets import Asset
 from mastline.models.readings import PowerReading
-from mastline.models.sites import Site
 from mastline.notifications.service import NotificationEvent, notify_users
 from mastline.readings.analysis_requests import request_analysis
 from mastline.readings.batches import create_batch
@@ -26,6 +23,7 @@ from mastline.readings.schemas import (
     RejectPayload,
 )
 from mastline.sites.lookup import lock_site_for_evidence
+from mastline.sites.references import require_site_asset
 
 # A phone's time is not clamped to the server's, so that a wrong clock is flagged.
 MAX_STORED_TIME_AHEAD = timedelta(days=1)
@@ -36,8 +34,7 @@ def create_reading(context: UserWriteContext, mutation: PowerReadingCreateMutati
     location = mutation.require_location()
     site = lock_site_for_evidence(context, payload.site_id)
     require_unused_id(context.session, PowerReading, payload.id)
-    if payload.asset_id is not None:
-        _require_site_asset(context, site, payload.asset_id)
+    require_site_asset(context.session, site.id, payload.asset_id)
     observation = Observation(
         at=mutation.compute_effective_time(context.now + MAX_STORED_TIME_AHEAD),
         values=payload.get_values(),
@@ -84,16 +81,6 @@ def decide_reading(
             recipients=[reading.user_id],
         )
         notify_users(context, [event])
-
-
-def _require_site_asset(context: UserWriteContext, site: Site, asset_id: UUID) -> None:
-    asset = context.session.get(Asset, asset_id)
-    if asset is None or asset.site_id != site.id:
-        raise InvalidInputError(
-            "invalid_asset",
-            "Choose an asset at this site",
-            f"asset_id={asset_id} is not at site_id={site.id}",
-        )
 
 
 def _list_excluded_measures(reading: PowerReading) -> list[str] | None:

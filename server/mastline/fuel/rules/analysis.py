@@ -11,7 +11,6 @@ from datetime import date, tzinfo
 
 import numpy as np
 
-from mastline.fuel.rules.constants import SECONDS_PER_HOUR
 from mastline.fuel.rules.consumption import (
     DayFigures,
     KnownLevel,
@@ -21,7 +20,14 @@ from mastline.fuel.rules.consumption import (
 )
 from mastline.fuel.rules.fill_checks import SensorEvidence
 from mastline.fuel.rules.matching import RecordedFill, match_fills
-from mastline.fuel.rules.series import SensorFault, Series, Tank, Telemetry, split_telemetry
+from mastline.fuel.rules.series import (
+    SECONDS_PER_HOUR,
+    SensorFault,
+    Series,
+    Tank,
+    Telemetry,
+    split_telemetry,
+)
 from mastline.fuel.rules.steps import (
     LEVEL_SAMPLES,
     Step,

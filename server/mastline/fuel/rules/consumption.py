@@ -6,8 +6,7 @@ from datetime import date, datetime, time, timedelta, tzinfo
 
 import numpy as np
 
-from mastline.fuel.rules.constants import SECONDS_PER_HOUR
-from mastline.fuel.rules.series import FloatArray, Series
+from mastline.fuel.rules.series import SECONDS_PER_HOUR, FloatArray, Series
 from mastline.fuel.rules.steps import LEVEL_SAMPLES, Step, accumulate_steps
 
 # A midnight inside a longer interval between two samples is interpolated.
@@ -56,7 +55,7 @@ def compute_sensor_days(
     daily_litres = (
         compute_daily_change(series.burn_l) + daily_lost_l - np.diff([level for level, _ in levels])
     )
-    daily_filled_l = _sum_by_day(((step.ended_s, step.litres) for step in measured_fills), zone)
+    daily_filled_l = sum_by_day(((step.ended_s, step.litres) for step in measured_fills), zone)
     return [
         DayFigures(
             day=day,
@@ -109,7 +108,7 @@ def get_midnight(day: date, zone: tzinfo) -> datetime:
     return datetime.combine(day, time(), zone)
 
 
-def _sum_by_day(amounts: Iterable[tuple[float, float]], zone: tzinfo) -> dict[date, float]:
+def sum_by_day(amounts: Iterable[tuple[float, float]], zone: tzinfo) -> dict[date, float]:
     totals: dict[date, float] = {}
     for at_s, litres in amounts:
         day = get_local_day(at_s, zone)

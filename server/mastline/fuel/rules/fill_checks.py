@@ -4,11 +4,11 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from typing import Literal
 
-from mastline.fuel.rules.constants import EPSILON
+from mastline.core.geometry import MAX_SITE_DISTANCE_M
 from mastline.fuel.rules.reconciliation import compute_balance, convert_to_litres
+from mastline.readings.rules import EPSILON
 
 LEVEL_TOLERANCE_POINTS = 10.0
-MAX_DISTANCE_M = 500.0
 OVERFILL_TOLERANCE_FRACTION = 0.08
 HOUR_METER_TOLERANCE_HOURS = 1.0
 RECEIPT_TIMEOUT = timedelta(hours=72)
@@ -87,9 +87,9 @@ def check_fill(claim: FillClaim, evidence: FillEvidence) -> list[CheckResult]:
         _check_hour_meter_order(claim, evidence.previous_fill),
         _build_result(
             "distance_exceeded",
-            evidence.distance_m > MAX_DISTANCE_M + EPSILON,
+            evidence.distance_m > MAX_SITE_DISTANCE_M + EPSILON,
             observed=evidence.distance_m,
-            expected=MAX_DISTANCE_M,
+            expected=MAX_SITE_DISTANCE_M,
         ),
         _build_result("location_mocked", evidence.is_location_mocked),
         _check_free_space(claim, evidence.tank_capacity_l),

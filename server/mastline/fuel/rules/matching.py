@@ -5,9 +5,8 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from mastline.fuel.rules.constants import SECONDS_PER_HOUR
 from mastline.fuel.rules.fill_checks import SensorEvidence
-from mastline.fuel.rules.series import Series, Tank
+from mastline.fuel.rules.series import SECONDS_PER_HOUR, Series, Tank
 from mastline.fuel.rules.steps import (
     LEVEL_SAMPLES,
     Step,
@@ -20,6 +19,8 @@ MATCH_WINDOW_S = 2 * SECONDS_PER_HOUR
 DELIVERY_TOLERANCE_FRACTION = 0.03
 # Lower than for step detection, which tests every sample where this tests each fill once.
 TOLERANCE_SIGMAS = 3.0
+# Past this uncertainty, as across a long outage, the rise says nothing about the delivery.
+MAX_ALLOWANCE_FRACTION = 0.5
 
 
 @dataclass(frozen=True)
@@ -92,7 +93,9 @@ def _measure_without_step(fill: RecordedFill, series: Series, tank: Tank) -> Sen
 
 def _build_evidence(
     fill: RecordedFill, measured_l: float, noise_l: float, allowance_l: float, tank: Tank
-) -> SensorEvidence:
+) -> SensorEvidence | None:
+    if allowance_l > max(tank.min_threshold_l, MAX_ALLOWANCE_FRACTION * fill.litres):
+        return None
     tolerance_l = allowance_l + max(
         tank.min_threshold_l, TOLERANCE_SIGMAS * noise_l, DELIVERY_TOLERANCE_FRACTION * fill.litres
     )

@@ -3,7 +3,7 @@
 import math
 from dataclasses import dataclass
 
-from mastline.fuel.rules.constants import EPSILON
+from mastline.readings.rules import EPSILON
 
 TOLERANCE_SIGMAS = 3.0
 GAUGE_ERROR_FRACTION = 0.02

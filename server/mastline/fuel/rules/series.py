@@ -5,9 +5,9 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
-from mastline.fuel.rules.constants import SECONDS_PER_HOUR
-
 FloatArray = NDArray[np.float64]
+
+SECONDS_PER_HOUR = 3600.0
 
 MIN_THRESHOLD_L = 25.0
 MIN_THRESHOLD_FRACTION = 0.025
@@ -150,7 +150,7 @@ def _interpolate_run_hours(telemetry: Telemetry) -> FloatArray:
 
 def _find_dropouts(samples: Series, tank: Tank) -> NDArray[np.bool_]:
     """Mark the zeros that come from a disconnected sensor, as opposed to an empty tank."""
-    is_dropout = samples.volumes_l == 0
+    is_dropout: NDArray[np.bool_] = samples.volumes_l == 0
     compensated_l = samples.compensated_l
     for start, stop in find_ranges(is_dropout):
         was_nearly_empty = (
