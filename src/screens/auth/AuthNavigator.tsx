@@ -1,0 +1,5 @@
+import { TabPage } from '../../components/ui';
+
+export function AuthNavigator() {
+  return <TabPage title="Sign in">{null}</TabPage>;
+}

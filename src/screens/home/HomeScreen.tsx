@@ -1,0 +1,5 @@
+import { TabPage } from '../../components/ui';
+
+export function HomeScreen() {
+  return <TabPage title="Home">{null}</TabPage>;
+}

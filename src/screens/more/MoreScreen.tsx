@@ -1,0 +1,5 @@
+import { TabPage } from '../../components/ui';
+
+export function MoreScreen() {
+  return <TabPage title="More">{null}</TabPage>;
+}

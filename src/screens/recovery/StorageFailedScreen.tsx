@@ -1,0 +1,5 @@
+import { TabPage } from '../../components/ui';
+
+export function StorageFailedScreen() {
+  return <TabPage title="Storage">{null}</TabPage>;
+}

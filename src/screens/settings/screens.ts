@@ -1,0 +1,4 @@
+import type { ScreenTable } from '../../types/routes';
+import type { SettingsRoutes } from '../../types/routes/settings';
+
+export const settingsScreens = {} as ScreenTable<SettingsRoutes>;

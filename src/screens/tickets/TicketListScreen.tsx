@@ -1,0 +1,5 @@
+import { TabPage } from '../../components/ui';
+
+export function TicketListScreen() {
+  return <TabPage title="Tickets">{null}</TabPage>;
+}
