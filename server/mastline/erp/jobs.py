@@ -60,4 +60,4 @@ def _process_pending_exports(session: Session, now: datetime) -> None:
         process_export(export_id)
 
 
-JOBS = [Job("export-erp", timedelta(minutes=1), run_due_exports)]
+JOBS = [Job("export-erp", timedelta(minutes=1), run_due_exports, run_on_demand=run_all_exports)]

@@ -9,6 +9,7 @@ from pydantic import Field
 from mastline.core.schemas import ApiModel
 from mastline.models.assets import AssetCategory, AssetStatus
 from mastline.models.base import Severity
+from mastline.models.readings import ReadingSource
 from mastline.models.tickets import TicketSource
 
 SCHEMA_VERSION = 1
@@ -37,7 +38,7 @@ class ErpFuelFill(ErpSiteReference):
     litres: float
     level_before_pct: float
     level_after_pct: float
-    hour_meter: float | None
+    hour_meter: float
     lat: float
     lng: float
     at: datetime
@@ -45,7 +46,7 @@ class ErpFuelFill(ErpSiteReference):
 
 class ErpPowerReading(ErpSiteReference):
     asset_id: UUID | None
-    source: str
+    source: ReadingSource
     grid_kwh: float | None
     dg_run_hours: float | None
     battery_v: float | None

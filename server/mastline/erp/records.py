@@ -2,7 +2,6 @@
 
 import hashlib
 from collections.abc import Iterator
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -10,43 +9,64 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, and_, col
 
 from mastline.erp.payload import ErpRecord
-from mastline.erp.sources import RECORD_SOURCES, RecordSource
+from mastline.erp.sources import ASSETS, FUEL_FILLS, READINGS, TICKETS, RecordSource
 from mastline.models.changes import Change
 from mastline.models.erp import ErpExport, ErpExportedRecord
+from mastline.models.readings import PowerReading, ReadingBatch
+from mastline.models.sites import Site
+from mastline.readings.batches import select_changed_readings
 
 FETCH_ROW_COUNT = 1_000
 
 
 def iterate_changed_records(session: Session, export: ErpExport) -> Iterator[ErpRecord]:
-    """Stream the records through server-side cursors, and note each in `erp_exported_record`."""
-    for source in RECORD_SOURCES:
+    """Stream the records through server-side cursors."""
+    for source in (ASSETS, FUEL_FILLS, TICKETS):
         yield from _iterate_logged_records(session, export, source)
+    yield from _iterate_logged_records(
+        session, export, READINGS, col(PowerReading.source) == "manual"
+    )
+    yield from _iterate_telemetry(session, export)
 
 
-def _is_in_range(sequence_column: Any, export: ErpExport) -> ColumnElement[bool]:  # noqa: ANN401
-    return and_(sequence_column > export.from_sequence, sequence_column <= export.to_sequence)
+def _iterate_telemetry(session: Session, export: ErpExport) -> Iterator[ErpRecord]:
+    """Telemetry has no change rows, and is too plentiful to note in `erp_exported_record`."""
+    statement = (
+        select_changed_readings(export.org_id, export.from_sequence, export.to_sequence)
+        .join(Site, col(Site.id) == PowerReading.site_id)
+        .where(PowerReading.source == "integration")
+        .with_only_columns(*READINGS.list_columns(), col(ReadingBatch.sequence).label("version"))
+        .execution_options(yield_per=FETCH_ROW_COUNT)
+    )
+    return map(READINGS.build_record, session.connection().execute(statement))
 
 
 def _iterate_logged_records(
-    session: Session, export: ErpExport, source: RecordSource
+    session: Session, export: ErpExport, source: RecordSource, *conditions: ColumnElement[bool]
 ) -> Iterator[ErpRecord]:
+    """Yield records from the change log, and note each in `erp_exported_record`."""
     # A record that moved between sites has a change row for each.
     changes = (
         select(col(Change.record_id), func.max(Change.sequence).label("version"))
         .where(
             col(Change.org_id) == export.org_id,
             col(Change.entity) == source.entity,
-            _is_in_range(Change.sequence, export),
+            col(Change.sequence) > export.from_sequence,
+            col(Change.sequence) <= export.to_sequence,
         )
         .group_by(col(Change.record_id))
         .subquery()
     )
     statement = (
-        source.select_rows()
-        .add_columns(
-            changes.c.version, col(ErpExportedRecord.digest), col(ErpExportedRecord.export_sequence)
+        select(
+            *source.list_columns(),
+            changes.c.version,
+            col(ErpExportedRecord.digest),
+            col(ErpExportedRecord.export_sequence),
         )
-        .join(changes, changes.c.record_id == source.table.id)
+        .join_from(source.table, changes, changes.c.record_id == source.table.id)
+        .join(Site, col(Site.id) == source.table.site_id)
+        .where(*conditions)
         .outerjoin(
             ErpExportedRecord,
             and_(

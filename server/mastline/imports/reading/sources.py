@@ -14,13 +14,12 @@ from typing import Any, Literal
 import charset_normalizer
 import openpyxl
 
+from mastline.core.limits import MAX_IMPORT_BYTES, MEGABYTE
 from mastline.imports.reading.cells import Cell
 from mastline.imports.reading.errors import FileTooLargeError, UnreadableFileError
 
 Encoding = Literal["utf_8", "cp1252", "cp1250", "cp1251"]
 
-MEGABYTE = 1024 * 1024
-MAX_FILE_BYTES = 20 * MEGABYTE
 MAX_COLUMN_COUNT = 200
 MAX_SHEET_COUNT = 50
 EXCEL_ROW_COUNT = 1_048_576
@@ -48,7 +47,7 @@ class RowSource:
 
 
 def list_row_sources(content: bytes, encoding: Encoding | None) -> list[RowSource]:
-    if len(content) > MAX_FILE_BYTES:
+    if len(content) > MAX_IMPORT_BYTES:
         raise FileTooLargeError("The file is larger than 20 MB. Split it and import each part.")
     if content.startswith(LEGACY_EXCEL_SIGNATURE):
         raise UnreadableFileError(

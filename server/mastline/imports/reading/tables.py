@@ -7,6 +7,7 @@ from dataclasses import dataclass, field
 from itertools import islice
 from typing import Generic, TypeVar
 
+from mastline.core.limits import MAX_IMPORT_ROW_COUNT
 from mastline.imports.reading.cells import Cell, Value, clean_cell, quote_value
 from mastline.imports.reading.columns import (
     ColumnMapping,
@@ -23,14 +24,13 @@ from mastline.imports.reading.errors import (
 )
 from mastline.imports.reading.numbers import DecimalSeparator
 from mastline.imports.reading.sources import (
+    EXCEL_ROW_COUNT,
     MAX_COLUMN_COUNT,
     Encoding,
     RowSource,
     list_row_sources,
 )
 
-MAX_ROW_COUNT = 100_000
-MAX_BLANK_ROW_COUNT = 1_048_576
 HEADER_SEARCH_ROW_COUNT = 30
 # A title or a data row can contain one common name by chance.
 MIN_HEADER_MATCH_COUNT = 2
@@ -156,7 +156,7 @@ def _score_table(table: Table) -> tuple[int, int]:
 
 def _iterate_filled_rows(source: RowSource) -> Iterator[tuple[int, Sequence[Cell]]]:
     for row_number, cells in enumerate(source.iterate_rows(), start=1):
-        if row_number > MAX_BLANK_ROW_COUNT + MAX_ROW_COUNT:
+        if row_number > EXCEL_ROW_COUNT:
             raise FileTooLargeError("The file has too many blank rows. Remove them and try again.")
         if any(clean_cell(cell) is not None for cell in cells):
             yield row_number, cells
@@ -173,9 +173,9 @@ def read_raw_rows(table: Table) -> list[RawRow]:
             header_cells = cells
         if row_number <= table.header_row_number or cells == header_cells or _is_total_row(cells):
             continue
-        if len(rows) == MAX_ROW_COUNT:
+        if len(rows) == MAX_IMPORT_ROW_COUNT:
             raise FileTooLargeError(
-                f"The file has more than {MAX_ROW_COUNT:,} rows. Split it and import each part."
+                f"The file has more than {MAX_IMPORT_ROW_COUNT:,} rows. Split it and import each part."
             )
         values = {
             name: value

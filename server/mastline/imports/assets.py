@@ -1,0 +1,195 @@
+"""Creates and updates assets from rows.
+
+An asset is identified by its site and serial or, without a serial, by its site, type and make.
+"""
+
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
+from uuid import UUID, uuid4
+
+from mastline.assets.history import build_asset_event, save_asset_events
+from mastline.assets.schemas import AssetCreatePayload, AssetUpdatePayload
+from mastline.changes.context import UserWriteContext
+from mastline.imports.batches import (
+    Outcomes,
+    Values,
+    describe_changes,
+    drop_missing_values,
+    find_changed_values,
+    validate_values,
+)
+from mastline.imports.lookup import find_installed_serials, list_site_assets, load_sites_by_code
+from mastline.imports.reading.asset_rows import AssetRow, infer_category
+from mastline.imports.reading.cells import quote_value
+from mastline.imports.reading.errors import InvalidValueError
+from mastline.imports.reading.tables import RowMessage
+from mastline.imports.schemas import AssetImportOptions, ImportedRow
+from mastline.models.assets import Asset, AssetEvent
+from mastline.models.sites import Site, build_code_key
+
+FIELD_LABELS = {
+    "type": "type",
+    "category": "category",
+    "make": "make",
+    "installed_on": "install date",
+    "status": "status",
+}
+
+# The site's id, then the case-folded serial, or the case-folded type and make.
+AssetKey = tuple[UUID, str] | tuple[UUID, str, str]
+
+
+def build_asset_key(site_id: UUID, serial: str, asset_type: str, make: str) -> AssetKey:
+    if serial:
+        return site_id, serial.casefold()
+    return site_id, asset_type.casefold(), make.casefold()
+
+
+@dataclass
+class AssetBatch:
+    unmatched_assets: Mapping[AssetKey, list[Asset]]
+    installed_serials: Mapping[tuple[str, str], str]
+    events: list[AssetEvent] = field(default_factory=list)
+
+
+class AssetImport:
+    """One run. Defaults apply to new assets only, and a blank cell leaves a stored value alone."""
+
+    def __init__(self, context: UserWriteContext, options: AssetImportOptions) -> None:
+        self.context = context
+        self.options = options
+        # By make and serial, and by site code and serial: where each first appears in the file.
+        self.first_site_codes: dict[tuple[str, str], str] = {}
+        self.first_row_numbers: dict[tuple[str, str], int] = {}
+        # Assets without a serial that an earlier row stands for.
+        self.matched_ids: set[UUID] = set()
+        self.outcomes = Outcomes()
+
+    def import_batch(self, rows: Sequence[AssetRow]) -> None:
+        sites, accessible_ids = load_sites_by_code(
+            self.context, [row.site_code for row in rows], should_lock=not self.options.dry_run
+        )
+        batch = self._load_batch(rows, accessible_ids)
+        for row in rows:
+            site = sites.get(build_code_key(row.site_code))
+            try:
+                if site is None or site.id not in accessible_ids:
+                    raise InvalidValueError(
+                        f"None of your sites has the code {quote_value(row.site_code)}. "
+                        "Import the sites first."
+                    )
+                self._import_row(row, site, batch)
+            except InvalidValueError as error:
+                self.outcomes.errors.append(RowMessage(row.row_number, str(error)))
+        save_asset_events(self.context, batch.events)
+
+    def _load_batch(self, rows: Sequence[AssetRow], site_ids: set[UUID]) -> AssetBatch:
+        serials = {row.serial or "" for row in rows}
+        unmatched_assets = defaultdict(list)
+        for asset in list_site_assets(self.context.session, site_ids, serials):
+            if asset.id not in self.matched_ids:
+                key = build_asset_key(asset.site_id, asset.serial, asset.type, asset.make)
+                unmatched_assets[key].append(asset)
+        return AssetBatch(unmatched_assets, find_installed_serials(self.context, serials - {""}))
+
+    def _import_row(self, row: AssetRow, site: Site, batch: AssetBatch) -> None:
+        if row.serial:
+            site_serial = (site.code_key, row.serial.casefold())
+            first_row_number = self.first_row_numbers.setdefault(site_serial, row.row_number)
+            if first_row_number != row.row_number:
+                raise InvalidValueError(
+                    f"Serial {quote_value(row.serial)} at {site.code} "
+                    f"is already on row {first_row_number}."
+                )
+        values = drop_missing_values({name: getattr(row, name) for name in FIELD_LABELS})
+        key = build_asset_key(site.id, row.serial or "", row.type, row.make or "")
+        if candidates := batch.unmatched_assets.get(key):
+            # Among look-alikes, prefer one that this row describes exactly.
+            exact_indexes = (
+                index
+                for index, asset in enumerate(candidates)
+                if not find_changed_values(values, asset)
+            )
+            asset = candidates.pop(next(exact_indexes, 0))
+            asset_id = asset.id
+            self._update_asset(row, site, asset, find_changed_values(values, asset), batch)
+        else:
+            asset_id = self._create_asset(row, site, values, batch)
+        if not row.serial:
+            self.matched_ids.add(asset_id)
+
+    def _create_asset(self, row: AssetRow, site: Site, values: Values, batch: AssetBatch) -> UUID:
+        category = row.category or infer_category(row.type) or self.options.default_category
+        if category is None:
+            raise InvalidValueError(
+                "Category is missing. Write Active or Passive, or choose a default category."
+            )
+        asset_id = uuid4()
+        values = {
+            **values,
+            "id": asset_id,
+            "site_id": site.id,
+            "category": category,
+            "serial": row.serial or "",
+        }
+        validate_values(AssetCreatePayload, values)
+        duplicate_site_code = self._warn_of_duplicate(row, site, batch)
+        self.outcomes.created.append(ImportedRow(row.row_number, describe_asset(row, site)))
+        if not self.options.dry_run:
+            asset = Asset(**values, org_id=self.context.org_id, created_at=self.context.now)
+            self.context.session.add(asset)
+            self.context.record_change("asset", asset.id, site.id)
+            event = build_asset_event(
+                self.context,
+                asset,
+                site,
+                "created",
+                self.context.now,
+                status_to=asset.status,
+                duplicate_site_code=duplicate_site_code,
+            )
+            batch.events.append(event)
+        return asset_id
+
+    def _warn_of_duplicate(self, row: AssetRow, site: Site, batch: AssetBatch) -> str | None:
+        """Return the code of another site that has this make and serial."""
+        if not row.serial or row.status == "removed":
+            return None
+        make_serial = ((row.make or "").casefold(), row.serial.casefold())
+        first_site_code = self.first_site_codes.setdefault(make_serial, site.code)
+        site_code = batch.installed_serials.get(make_serial, first_site_code)
+        if site_code == site.code:
+            return None
+        message = f"Serial {quote_value(row.serial)} of the same make is also at {site_code}."
+        self.outcomes.warnings.append(RowMessage(row.row_number, message))
+        return site_code
+
+    def _update_asset(
+        self, row: AssetRow, site: Site, asset: Asset, changed_values: Values, batch: AssetBatch
+    ) -> None:
+        if not changed_values:
+            self.outcomes.unchanged_count += 1
+            return
+        validate_values(AssetUpdatePayload, {"id": asset.id, **changed_values})
+        changes = describe_changes(changed_values, FIELD_LABELS)
+        description = f"{describe_asset(row, site)}: {changes}"
+        self.outcomes.updated.append(ImportedRow(row.row_number, description))
+        if self.options.dry_run:
+            return
+        asset.sqlmodel_update(changed_values)
+        self.context.record_change("asset", asset.id, site.id)
+        if "status" in changed_values:
+            event = build_asset_event(
+                self.context,
+                asset,
+                site,
+                "status_changed",
+                self.context.now,
+                status_to=asset.status,
+            )
+            batch.events.append(event)
+
+
+def describe_asset(row: AssetRow, site: Site) -> str:
+    return f"{' '.join(filter(None, (row.make, row.type, row.serial)))} at {site.code}"

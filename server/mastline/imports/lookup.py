@@ -1,0 +1,79 @@
+"""Set-based queries for a batch of rows."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ColumnElement, String, literal
+from sqlmodel import Session, col, func, select
+
+from mastline.accounts.lookup import select_regions
+from mastline.changes.access import select_accessible_site_ids
+from mastline.changes.actor import Actor
+from mastline.changes.context import UserWriteContext
+from mastline.core.database import match_any
+from mastline.models.accounts import Region, User
+from mastline.models.assets import Asset
+from mastline.models.changes import SiteAccess
+from mastline.models.sites import Site, build_code_key
+
+
+def list_managed_regions(session: Session, actor: Actor) -> list[Region]:
+    regions = session.exec(select_regions(actor.org_id).order_by(Region.name))
+    return [region for region in regions if actor.manages_region(region.id)]
+
+
+def list_active_technicians(session: Session, org_id: UUID) -> Sequence[User]:
+    statement = select(User).where(User.org_id == org_id, User.role == "technician", User.active)
+    return session.exec(statement.order_by(User.name)).all()
+
+
+def load_sites_by_code(
+    context: UserWriteContext, codes: Collection[str], *, should_lock: bool
+) -> tuple[dict[str, Site], set[UUID]]:
+    """Return unarchived sites by `build_code_key(code)`, and the ids of those in the actor's scope."""
+    statement = select(Site).where(
+        Site.org_id == context.org_id,
+        match_any(Site.code_key, {build_code_key(code) for code in codes}),
+        col(Site.archived_at).is_(None),
+    )
+    if should_lock:
+        statement = statement.order_by(col(Site.id)).with_for_update(key_share=True)
+    sites = context.session.exec(statement.execution_options(populate_existing=True)).all()
+    accessible_ids = context.session.exec(
+        select_accessible_site_ids(context.actor.id).where(
+            match_any(SiteAccess.site_id, [site.id for site in sites])
+        )
+    )
+    return {site.code_key: site for site in sites}, set(accessible_ids)
+
+
+def list_site_assets(
+    session: Session, site_ids: Collection[UUID], serials: Collection[str]
+) -> Sequence[Asset]:
+    statement = select(Asset).where(
+        match_any(Asset.site_id, site_ids), _match_serials(serials), col(Asset.deleted_at).is_(None)
+    )
+    return session.exec(statement.order_by(col(Asset.created_at), col(Asset.id))).all()
+
+
+def find_installed_serials(
+    context: UserWriteContext, serials: Collection[str]
+) -> dict[tuple[str, str], str]:
+    """Map the case-folded make and serial of installed assets to their site's code."""
+    rows = context.session.exec(
+        select(Asset.make, Asset.serial, Site.code)
+        .join(Site)
+        .where(
+            Asset.org_id == context.org_id,
+            _match_serials(serials),
+            Asset.status != "removed",
+            col(Asset.deleted_at).is_(None),
+        )
+    )
+    return {(make.casefold(), serial.casefold()): site_code for make, serial, site_code in rows}
+
+
+def _match_serials(serials: Collection[str]) -> ColumnElement[bool]:
+    # Both sides use SQL's lower(), which depends on the database's locale.
+    lower_serials = select(func.lower(func.unnest(literal(list(serials), ARRAY(String)))))
+    return func.lower(Asset.serial).in_(lower_serials)
