@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import Session, col, func, select
+from sqlmodel import Session, col, func, select, tuple_
 from sqlmodel.sql.expression import SelectOfScalar
 
 from mastline.assets.schemas import AssetEventRecord
@@ -15,7 +15,7 @@ from mastline.models.assets import Asset, AssetEvent, AssetEventKind
 from mastline.models.sites import Site
 
 REPLICATED_EVENT_COUNT = 10
-NEWEST_FIRST = (col(AssetEvent.at).desc(), col(AssetEvent.id))
+NEWEST_FIRST = (col(AssetEvent.at).desc(), col(AssetEvent.id).desc())
 
 
 def build_asset_event(
@@ -63,15 +63,22 @@ def find_assets_with_later_status(
 
 
 def list_asset_events(
-    session: Session, asset: Asset, *, offset: int, limit: int
+    session: Session, asset: Asset, *, before_id: UUID | None, limit: int
 ) -> list[AssetEventRecord]:
     statement = (
         select(AssetEvent)
         .where(AssetEvent.asset_id == asset.id)
         .order_by(*NEWEST_FIRST)
-        .offset(offset)
         .limit(limit)
     )
+    if before_id is not None:
+        position = (col(AssetEvent.at), col(AssetEvent.id))
+        last_position = select(*position).where(
+            AssetEvent.id == before_id, AssetEvent.asset_id == asset.id
+        )
+        statement = statement.where(
+            tuple_(*position) < last_position.correlate(None).scalar_subquery()
+        )
     return [_build_record(event, asset.site_id) for event in session.exec(statement)]
 
 

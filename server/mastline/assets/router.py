@@ -12,7 +12,6 @@ from mastline.core.database import DatabaseSession
 from mastline.core.schemas import Name
 
 PAGE_SIZE = 50
-MAX_OFFSET = 1_000_000
 
 router = APIRouter(tags=["assets"])
 
@@ -30,12 +29,9 @@ def list_asset_history(
     asset_id: UUID,
     actor: CurrentActor,
     session: DatabaseSession,
-    offset: Annotated[int, Query(ge=0, le=MAX_OFFSET)] = 0,
+    before_id: Annotated[UUID | None, Query(alias="beforeId")] = None,
 ) -> AssetEventPage:
-    """List an asset's whole history, newest first."""
+    """List an asset's whole history, newest first. `beforeId` is the previous page's last event."""
     asset = get_readable_asset(session, actor, asset_id)
-    events = list_asset_events(session, asset, offset=offset, limit=PAGE_SIZE + 1)
-    return AssetEventPage(
-        events=events[:PAGE_SIZE],
-        next_offset=offset + PAGE_SIZE if len(events) > PAGE_SIZE else None,
-    )
+    events = list_asset_events(session, asset, before_id=before_id, limit=PAGE_SIZE + 1)
+    return AssetEventPage(events=events[:PAGE_SIZE], has_more=len(events) > PAGE_SIZE)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, select, tuple_
 
 from mastline.core.database import match_any
 from mastline.models.photos import Photo
@@ -10,14 +10,24 @@ from mastline.tasks.schemas import TaskHistoryPage
 PAGE_SIZE = 25
 
 
-def load_task_history_page(session: Session, site_id: UUID, offset: int) -> TaskHistoryPage:
-    tasks = session.exec(
+def load_task_history_page(
+    session: Session, site_id: UUID, before_id: UUID | None
+) -> TaskHistoryPage:
+    statement = (
         select(ScheduledTask)
         .where(ScheduledTask.site_id == site_id, col(ScheduledTask.ended_at).is_not(None))
-        .order_by(col(ScheduledTask.due_on).desc(), col(ScheduledTask.id))
-        .offset(offset)
+        .order_by(col(ScheduledTask.due_on).desc(), col(ScheduledTask.id).desc())
         .limit(PAGE_SIZE + 1)
-    ).all()
+    )
+    if before_id is not None:
+        position = (col(ScheduledTask.due_on), col(ScheduledTask.id))
+        last_position = select(*position).where(
+            ScheduledTask.id == before_id, ScheduledTask.site_id == site_id
+        )
+        statement = statement.where(
+            tuple_(*position) < last_position.correlate(None).scalar_subquery()
+        )
+    tasks = session.exec(statement).all()
     task_ids = [task.id for task in tasks[:PAGE_SIZE]]
     submissions = session.exec(
         select(TaskSubmission)
@@ -31,5 +41,5 @@ def load_task_history_page(session: Session, site_id: UUID, offset: int) -> Task
         tasks=tasks[:PAGE_SIZE],
         submissions=submissions,
         photos=photos,
-        next_offset=offset + PAGE_SIZE if len(tasks) > PAGE_SIZE else None,
+        has_more=len(tasks) > PAGE_SIZE,
     )

@@ -9,8 +9,6 @@ from mastline.sites.lookup import get_readable_site
 from mastline.tasks.history import load_task_history_page
 from mastline.tasks.schemas import TaskHistoryPage
 
-MAX_OFFSET = 1_000_000
-
 router = APIRouter(tags=["tasks"])
 
 
@@ -19,8 +17,11 @@ def list_site_task_history(
     site_id: UUID,
     actor: CurrentActor,
     session: DatabaseSession,
-    offset: Annotated[int, Query(ge=0, le=MAX_OFFSET)] = 0,
+    before_id: Annotated[UUID | None, Query(alias="beforeId")] = None,
 ) -> TaskHistoryPage:
-    """List a site's done, missed and cancelled tasks, latest due date first."""
+    """List a site's done, missed and cancelled tasks, latest due date first.
+
+    `beforeId` is the previous page's last task.
+    """
     site = get_readable_site(session, actor, site_id)
-    return load_task_history_page(session, site.id, offset)
+    return load_task_history_page(session, site.id, before_id)

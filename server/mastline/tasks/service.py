@@ -4,7 +4,6 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from sqlmodel import col, select
-from sqlmodel.sql.expression import SelectOfScalar
 
 from mastline.accounts.lookup import get_assignable_technician
 from mastline.changes.context import UserWriteContext, WriteContext
@@ -88,20 +87,11 @@ def cancel_site_tasks(context: WriteContext, site_id: UUID) -> None:
         _mark_cancelled(context, task)
 
 
-def select_user_task_site_ids(user_id: UUID) -> SelectOfScalar[UUID]:
-    """Select the sites that `unassign_user_tasks` locks."""
-    return select(ScheduledTask.site_id).where(ScheduledTask.assignee_id == user_id, IS_UNFINISHED)
-
-
 def unassign_user_tasks(context: WriteContext, user_id: UUID) -> list[ScheduledTask]:
     """Take a user's unfinished tasks from them, and return those tasks."""
-    lock_sites(context.session, set(context.session.exec(select_user_task_site_ids(user_id))))
-    statement = (
-        select(ScheduledTask)
-        .where(ScheduledTask.assignee_id == user_id, IS_UNFINISHED)
-        .execution_options(populate_existing=True)
-    )
-    tasks = list(context.session.exec(statement))
+    statement = select(ScheduledTask).where(ScheduledTask.assignee_id == user_id, IS_UNFINISHED)
+    lock_sites(context.session, {task.site_id for task in context.session.exec(statement)})
+    tasks = list(context.session.exec(statement.execution_options(populate_existing=True)))
     for task in tasks:
         _reassign_task(context, task, None)
         context.record_change("scheduledTask", task.id, task.site_id)
