@@ -46,3 +46,8 @@ class AlarmAcknowledgeMutation(Mutation):
 class AlarmClearMutation(Mutation):
     type: Literal["alarm.clear"]
     payload: TargetPayload
+
+
+class AlarmHistoryPage(ApiModel):
+    alarms: list[AlarmRecord]
+    has_more: bool

@@ -1,3 +1,54 @@
+import logging
+
 from fastapi import APIRouter
 
+from mastline.accounts.dependencies import IntegrationContext
+from mastline.integration.alertmanager import AlertmanagerAlert, AlertmanagerRequest, convert_alerts
+from mastline.integration.batches import IntegrationResponse, ItemBatch
+from mastline.integration.schemas import (
+    IntegrationAlarm,
+    IntegrationAlarmsRequest,
+    IntegrationTicket,
+    IntegrationTicketsRequest,
+)
+from mastline.integration.service import ingest_alarms, ingest_tickets
+from mastline.integration.sites import lock_item_sites
+
+logger = logging.getLogger(__name__)
 router = APIRouter(tags=["integration"])
+
+
+@router.post("/integration/alarms", response_model_exclude_none=True)
+def post_alarms(
+    request: IntegrationAlarmsRequest, context: IntegrationContext
+) -> IntegrationResponse:
+    batch = ItemBatch(IntegrationAlarm, request.alarms)
+    ingest_alarms(context, lock_item_sites(context, batch))
+    context.commit()
+    return batch.build_response()
+
+
+@router.post("/integration/tickets", response_model_exclude_none=True)
+def post_tickets(
+    request: IntegrationTicketsRequest, context: IntegrationContext
+) -> IntegrationResponse:
+    batch = ItemBatch(IntegrationTicket, request.tickets)
+    ingest_tickets(context, lock_item_sites(context, batch))
+    context.commit()
+    return batch.build_response()
+
+
+@router.post("/integration/alertmanager", response_model_exclude_none=True)
+def post_alertmanager_alerts(
+    request: AlertmanagerRequest, context: IntegrationContext
+) -> IntegrationResponse:
+    batch = ItemBatch(AlertmanagerAlert, request.alerts)
+    ingest_alarms(context, convert_alerts(lock_item_sites(context, batch)))
+    context.commit()
+    response = batch.build_response()
+    # Alertmanager discards the response body, so only the log can show a refusal.
+    if errors := [result.error for result in response.results if result.error]:
+        logger.warning(
+            "refused %d alerts for org_id=%s; first: %r", len(errors), context.org_id, errors[0]
+        )
+    return response

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index, String
+from sqlalchemy import Index, String, text
 from sqlmodel import Field
 
 from mastline.models.base import Severity, Table, uuid_list_field
@@ -28,8 +28,16 @@ TicketUpdateKind = Literal[
 class Ticket(Table, table=True):
     __table_args__ = (
         Index(None, "org_id", "number", unique=True),
-        Index(None, "site_id", "alarm_code"),
+        Index(None, "site_id", "alarm_code", "closed_at"),
         Index(None, "assignee_id", "closed_at"),
+        Index(None, "asset_id", postgresql_where=text("asset_id IS NOT NULL")),
+        Index(
+            "ix_ticket_awaiting_overdue_notification",
+            "due_at",
+            postgresql_where=text(
+                "overdue_notified_at IS NULL AND resolved_at IS NULL AND closed_at IS NULL"
+            ),
+        ),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
@@ -54,6 +62,23 @@ class Ticket(Table, table=True):
     resolved_at: datetime | None = None
     # Set while the status is `closed` or `cancelled`; null means that the ticket is open.
     closed_at: datetime | None = None
+    overdue_notified_at: datetime | None = None
+
+
+class TicketCounter(Table, table=True):
+    __tablename__ = "ticket_counter"
+
+    org_id: UUID = Field(foreign_key="organisation.id", primary_key=True)
+    last_number: int
+
+
+class TicketExternalId(Table, table=True):
+    """An integration's ticket id, kept even if the item was a duplicate and created no ticket."""
+
+    __tablename__ = "ticket_external_id"
+
+    site_id: UUID = Field(foreign_key="site.id", primary_key=True)
+    external_id: str = Field(primary_key=True)
 
 
 class TicketUpdate(Table, table=True):
@@ -67,6 +92,8 @@ class TicketUpdate(Table, table=True):
     text: str = ""
     photo_ids: list[UUID] = uuid_list_field()
     status_to: TicketStatus | None = Field(default=None, sa_type=String)
+    # The status change that this one follows. Null if it was unknown, and for the first one.
+    base_update_id: UUID | None = None
     # The assignee as of this update.
     assignee_id: UUID | None = Field(default=None, foreign_key="user_account.id")
     lat: float | None = None

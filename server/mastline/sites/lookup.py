@@ -5,9 +5,11 @@ one at a time per site. Several sites are locked in id order.
 """
 
 from collections.abc import Collection
+from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import text
 from sqlmodel import Session, col, select
 
 from mastline.changes.access import has_recent_site_access, has_site_access
@@ -17,6 +19,18 @@ from mastline.core.database import match_any
 from mastline.core.errors import NotFoundError
 from mastline.models.accounts import Region
 from mastline.models.sites import Site, build_code_key
+
+LOCK_SITE_SUMMARIES = text("""
+    SELECT code_key, id, code, name FROM site
+    WHERE org_id = :org_id AND code_key = ANY(:code_keys) AND archived_at IS NULL
+    ORDER BY id FOR NO KEY UPDATE
+""")
+
+
+class SiteSummary(NamedTuple):
+    id: UUID
+    code: str
+    name: str
 
 
 def lock_sites(session: Session, site_ids: Collection[UUID]) -> dict[UUID, Site]:
@@ -44,6 +58,15 @@ def lock_sites_by_code(context: WriteContext, codes: Collection[str]) -> dict[st
         .with_for_update(key_share=True)
     )
     return {site.code_key: site for site in context.session.exec(statement)}
+
+
+def lock_site_summaries(context: WriteContext, codes: Collection[str]) -> dict[str, SiteSummary]:
+    """Like `lock_sites_by_code`, without the cost of building ORM objects."""
+    rows = context.session.connection().execute(
+        LOCK_SITE_SUMMARIES,
+        {"org_id": context.org_id, "code_keys": list({build_code_key(code) for code in codes})},
+    )
+    return {key: SiteSummary(site_id, code, name) for key, site_id, code, name in rows.all()}
 
 
 def lock_site(context: UserWriteContext, site_id: UUID) -> Site:

@@ -7,7 +7,7 @@ from mastline.changes.mutations import Mutation, TargetPayload
 from mastline.core.schemas import ApiModel, Name, RequiredText, Text, omittable
 from mastline.models.base import Severity
 from mastline.models.tickets import TicketSource, TicketStatus, TicketUpdateKind
-from mastline.photos.schemas import PhotoIds
+from mastline.photos.schemas import PhotoIds, PhotoRecord
 
 
 class TicketRecord(Record):
@@ -137,3 +137,20 @@ class TicketReopenMutation(Mutation):
 class TicketCancelMutation(Mutation):
     type: Literal["ticket.cancel"]
     payload: TicketCancelPayload
+
+
+TicketTransitionMutation = (
+    TicketAssignMutation
+    | TicketStartMutation
+    | TicketResolveMutation
+    | TicketCloseMutation
+    | TicketReopenMutation
+    | TicketCancelMutation
+)
+
+
+class TicketHistoryPage(ApiModel):
+    tickets: list[TicketRecord]
+    updates: list[TicketUpdateRecord]
+    photos: list[PhotoRecord]
+    has_more: bool

@@ -1,0 +1,168 @@
+"""Keeps tickets in step with alarms. A ticket is linked to a site and an alarm code."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import Session, col, select
+
+from mastline.alarms.rules import AlarmOutcome
+from mastline.changes.context import WriteContext
+from mastline.core.database import match_any
+from mastline.models.alarms import Alarm
+from mastline.models.tickets import Ticket, TicketUpdate, TicketUpdateKind
+from mastline.tickets.creation import NewTicket, create_tickets
+from mastline.tickets.links import AlarmLink, LinkedTicket, load_latest_linked_tickets
+from mastline.tickets.rules import compute_due_at, is_more_severe
+from mastline.tickets.timeline import Timeline, add_server_status_change, add_update, load_timelines
+
+TICKET_CHANGING_KINDS = ("raised", "escalated", "cleared")
+
+
+def update_tickets(context: WriteContext, outcomes: Sequence[AlarmOutcome]) -> None:
+    relevant_outcomes = [
+        outcome
+        for outcome in outcomes
+        if outcome.kind in TICKET_CHANGING_KINDS or _requires_ticket(outcome)
+    ]
+    latest_tickets = load_latest_linked_tickets(
+        context.session, {_get_link(outcome) for outcome in relevant_outcomes}
+    )
+    open_links = {link for link, ticket in latest_tickets.items() if ticket.closed_at is None}
+    new_tickets = []
+    follow_ups = []
+    for outcome in relevant_outcomes:
+        link = _get_link(outcome)
+        if link in open_links:
+            if outcome.kind in TICKET_CHANGING_KINDS:
+                follow_ups.append(outcome)
+        elif _requires_ticket(outcome) and not _was_dismissed(outcome, latest_tickets.get(link)):
+            new_tickets.append(_build_ticket(outcome))
+            open_links.add(link)
+    create_tickets(context, new_tickets)
+    if follow_ups:
+        _update_open_tickets(context, follow_ups)
+
+
+def load_open_alarm_ids(session: Session, links: set[AlarmLink]) -> dict[AlarmLink, UUID]:
+    """Return the id of an open alarm, of any asset, for each link that has one."""
+    if not links:
+        return {}
+    rows = session.exec(
+        select(col(Alarm.site_id), col(Alarm.code), col(Alarm.id)).where(
+            match_any(Alarm.site_id, {site_id for site_id, _ in links}),
+            match_any(Alarm.code, {code for _, code in links}),
+            col(Alarm.cleared_at).is_(None),
+        )
+    )
+    return {(site_id, code): alarm_id for site_id, code, alarm_id in rows}
+
+
+def _get_link(outcome: AlarmOutcome) -> AlarmLink:
+    return (outcome.alarm.site_id, outcome.alarm.code)
+
+
+def _requires_ticket(outcome: AlarmOutcome) -> bool:
+    return (
+        outcome.kind not in ("cleared", "ignored")
+        and outcome.event.severity != "minor"
+        and outcome.event.source == "integration"
+    )
+
+
+def _was_dismissed(outcome: AlarmOutcome, ticket: LinkedTicket | None) -> bool:
+    """True for a repeat of an alarm that was already open when its ticket was cancelled."""
+    if outcome.kind == "raised" or ticket is None or ticket.closed_at is None:
+        return False
+    return ticket.status == "cancelled" and ticket.closed_at >= outcome.alarm.raised_at
+
+
+def _build_ticket(outcome: AlarmOutcome) -> NewTicket:
+    event = outcome.event
+    return NewTicket(
+        site_id=event.site.id,
+        asset_id=event.asset_id,
+        alarm_id=outcome.alarm.id,
+        alarm_code=event.code,
+        title=event.message.partition("\n")[0] or event.code,
+        description=f"Created automatically from alarm {event.code}.",
+        severity=event.severity,
+    )
+
+
+def _update_open_tickets(context: WriteContext, outcomes: Sequence[AlarmOutcome]) -> None:
+    session = context.session
+    links = {_get_link(outcome) for outcome in outcomes}
+    tickets = session.exec(
+        select(Ticket)
+        .where(
+            match_any(Ticket.site_id, {site_id for site_id, _ in links}),
+            match_any(Ticket.alarm_code, {code for _, code in links}),
+            col(Ticket.closed_at).is_(None),
+        )
+        .execution_options(populate_existing=True)
+    ).all()
+    tickets_by_link: dict[tuple[UUID, str | None], list[Ticket]] = defaultdict(list)
+    for ticket in tickets:
+        tickets_by_link[ticket.site_id, ticket.alarm_code].append(ticket)
+    timelines = load_timelines(
+        session, [ticket.id for ticket in tickets if ticket.status == "resolved"]
+    )
+    open_alarm_ids = load_open_alarm_ids(
+        session, {_get_link(outcome) for outcome in outcomes if outcome.kind == "cleared"}
+    )
+
+    for outcome in outcomes:
+        link = _get_link(outcome)
+        for ticket in tickets_by_link[link]:
+            context.record_change("ticket", ticket.id, ticket.site_id)
+            if outcome.kind == "cleared":
+                _add_note(context, ticket, "alarm_cleared")
+                # The same code may still be open on another asset.
+                if link not in open_alarm_ids:
+                    ticket.alarm_cleared_at = outcome.alarm.cleared_at
+                continue
+            if outcome.kind == "raised":
+                _record_new_raise(context, ticket, timelines[ticket.id], outcome)
+            _raise_ticket_severity(context, ticket, outcome)
+
+
+def _record_new_raise(
+    context: WriteContext, ticket: Ticket, timeline: Timeline, outcome: AlarmOutcome
+) -> None:
+    ticket.alarm_id = outcome.alarm.id
+    ticket.alarm_cleared_at = None
+    if ticket.status == "resolved":
+        add_server_status_change(
+            context,
+            ticket,
+            timeline,
+            kind="reopened",
+            status_to="in_progress",
+            text="The alarm was raised again.",
+        )
+    else:
+        _add_note(context, ticket, "alarm_raised", outcome.event.message)
+
+
+def _raise_ticket_severity(context: WriteContext, ticket: Ticket, outcome: AlarmOutcome) -> None:
+    severity = outcome.event.severity
+    if is_more_severe(severity, ticket.severity):
+        _add_note(context, ticket, "severity_raised", f"From {ticket.severity} to {severity}.")
+        ticket.severity = severity
+        ticket.due_at = min(ticket.due_at, compute_due_at(severity, context.now))
+
+
+def _add_note(
+    context: WriteContext, ticket: Ticket, kind: TicketUpdateKind, text: str = ""
+) -> None:
+    note = TicketUpdate(
+        ticket_id=ticket.id,
+        site_id=ticket.site_id,
+        author_id=context.actor_id,
+        kind=kind,
+        text=text,
+        assignee_id=ticket.assignee_id,
+        at=context.now,
+    )
+    add_update(context, note)

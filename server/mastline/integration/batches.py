@@ -1,0 +1,44 @@
+"""Batches whose items succeed or fail one by one."""
+
+from collections.abc import Sequence
+from typing import Annotated, Generic, TypeVar
+
+from pydantic import Field, SkipValidation, ValidationError
+
+from mastline.core.errors import ApiError, convert_validation_errors
+from mastline.core.limits import MAX_INTEGRATION_ITEM_COUNT
+from mastline.core.schemas import ApiModel, ItemResult
+
+Item = TypeVar("Item", bound=ApiModel)
+
+# Documented as a list of `Item`, but left for `ItemBatch` to validate.
+ItemList = Annotated[
+    list[Annotated[Item, SkipValidation]], Field(max_length=MAX_INTEGRATION_ITEM_COUNT)
+]
+
+SUCCESS = ItemResult(status_code=200)
+
+
+class IntegrationResponse(ApiModel):
+    """One result for each item, in the request's order."""
+
+    results: list[ItemResult]
+
+
+class ItemBatch(Generic[Item]):
+    """`items` maps the index of each valid item to that item."""
+
+    def __init__(self, item_type: type[Item], raw_items: Sequence[object]) -> None:
+        self.items: dict[int, Item] = {}
+        self._results = [SUCCESS] * len(raw_items)
+        for index, raw_item in enumerate(raw_items):
+            try:
+                self.items[index] = item_type.model_validate(raw_item)
+            except ValidationError as error:
+                self.fail(index, convert_validation_errors(error.errors()))
+
+    def fail(self, index: int, error: ApiError) -> None:
+        self._results[index] = error.to_item_result()
+
+    def build_response(self) -> IntegrationResponse:
+        return IntegrationResponse(results=self._results)
