@@ -2,8 +2,9 @@
 
 import logging
 from dataclasses import dataclass
+from typing import Literal
 
-from aiosmtplib import SMTPException, SMTPRecipientsRefused
+from aiosmtplib import SMTPDataError, SMTPException, SMTPRecipientsRefused
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import SecretStr, ValidationError
@@ -15,6 +16,9 @@ logger = logging.getLogger(__name__)
 SMTP_TIMEOUT_S = 20
 MIN_PERMANENT_FAILURE_CODE = 500
 
+# Only a deferred email is worth another attempt.
+DeliveryStatus = Literal["sent", "deferred", "rejected"]
+
 
 @dataclass(frozen=True, kw_only=True)
 class Email:
@@ -24,15 +28,15 @@ class Email:
 
 
 class MailUnavailableError(Exception):
-    """The SMTP server cannot take the message now; a later attempt may succeed."""
+    """The SMTP server is unreachable, or refuses the login or the sender."""
 
 
 def is_mail_configured() -> bool:
     return get_settings().smtp_host is not None
 
 
-async def send_email(email: Email) -> None:
-    """Send `email`. An undeliverable recipient is only logged, since a retry cannot help."""
+async def send_email(email: Email) -> DeliveryStatus:
+    """A failure that concerns only this email is logged and returned; any other is raised."""
     mailer = FastMail(_build_connection_config())
     try:
         message = MessageSchema(
@@ -45,12 +49,14 @@ async def send_email(email: Email) -> None:
         await mailer.send_message(message)
     except ValidationError:
         logger.warning("recipient=%r is not a deliverable address", email.recipient)
-    except SMTPRecipientsRefused as error:
-        if error.recipients[0].code < MIN_PERMANENT_FAILURE_CODE:
-            raise MailUnavailableError(str(error)) from error
-        logger.warning("SMTP server refused recipient=%r: %s", email.recipient, error)
+        return "rejected"
+    except (SMTPRecipientsRefused, SMTPDataError) as error:
+        logger.warning("SMTP server refused the email to recipient=%r: %s", email.recipient, error)
+        reply = error.recipients[0] if isinstance(error, SMTPRecipientsRefused) else error
+        return "rejected" if reply.code >= MIN_PERMANENT_FAILURE_CODE else "deferred"
     except (ConnectionErrors, SMTPException) as error:
         raise MailUnavailableError(str(error)) from error
+    return "sent"
 
 
 async def try_send_email(email: Email) -> None:

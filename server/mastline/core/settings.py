@@ -9,6 +9,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+POSTGRESQL_URL_PREFIXES = ("postgresql://", "postgresql+psycopg://", "postgres://")
 
 
 class DatabaseSettings(BaseSettings):
@@ -18,6 +19,13 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: SecretStr
+
+    @field_validator("database_url")
+    @classmethod
+    def require_postgresql_url(cls, database_url: SecretStr) -> SecretStr:
+        if not database_url.get_secret_value().startswith(POSTGRESQL_URL_PREFIXES):
+            raise ValueError("must start with postgresql://")
+        return database_url
 
 
 class Settings(DatabaseSettings):

@@ -46,7 +46,8 @@ def email_unread_notifications(session: Session, now: datetime) -> None:
     ).all()
     for user, user_rows in groupby(rows, key=lambda row: row[0]):
         notifications = [notification for _, notification in user_rows]
-        asyncio.run(send_email(_build_digest(user, notifications)))
+        if asyncio.run(send_email(_build_digest(user, notifications))) == "deferred":
+            continue
         notification_ids = [notification.id for notification in notifications]
         session.connection().execute(
             update(Notification)

@@ -1,0 +1,1 @@
+from tests.support.mail import inbox, smtp_port  # noqa: F401
