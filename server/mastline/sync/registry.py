@@ -7,19 +7,18 @@ from mastline.changes.entities import ReplicatedEntity
 from mastline.changes.mutations import MutationHandlers
 from mastline.fuel import sync as fuel
 from mastline.notifications import sync as notifications
-from mastline.photos import sync as photos
 from mastline.readings import sync as readings
 from mastline.sites import sync as sites
 from mastline.tasks import sync as tasks
 from mastline.tickets import sync as tickets
-from mastline.workflows import fuel_mutations, site_deletion
+from mastline.workflows import fuel_mutations, photo_sync, site_deletion
 
 ENTITIES: dict[str, ReplicatedEntity] = {
     entity.name: entity
     for entity in [
         *accounts.ENTITIES,
         *notifications.ENTITIES,
-        *photos.ENTITIES,
+        *photo_sync.ENTITIES,
         *sites.ENTITIES,
         *assets.ENTITIES,
         *tickets.ENTITIES,
