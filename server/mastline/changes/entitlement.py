@@ -1,8 +1,9 @@
 """The rule that decides which sites a user is entitled to. `site_access` stores its result."""
 
 from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import Select, select, union_all
 from sqlalchemy.sql.selectable import Subquery
 from sqlmodel import col, func, or_
 
@@ -19,7 +20,7 @@ def select_entitlements(now: datetime) -> Subquery:
     Supervisors keep archived sites, whose history and late evidence they still review.
     """
     retention_start = now - RETENTION_PERIOD
-    supervised_sites = (
+    supervised_sites: Select[UUID, UUID] = (
         select(col(User.id).label("user_id"), col(Site.id).label("site_id"))
         .join_from(User, Site, col(Site.org_id) == User.org_id)
         .where(

@@ -3,10 +3,11 @@
 from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date, datetime
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlmodel import Session, col
 
 from mastline.changes.access import select_accessible_site_ids
@@ -44,7 +45,7 @@ def count_monthly_compliance(
 ) -> list[SiteCompliance]:
     """Count the tasks due in the calendar month of `month`, by accessible site and task type."""
     last_day = month.replace(day=monthrange(month.year, month.month)[1])
-    statement = (
+    statement: Select[*tuple[Any, ...]] = (
         select(
             col(Site.id),
             col(Site.code),

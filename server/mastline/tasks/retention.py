@@ -8,7 +8,6 @@ from sqlmodel import col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from mastline.core.limits import RETENTION_PERIOD
-from mastline.models.photos import Photo
 from mastline.models.tasks import ScheduledTask, TaskSubmission
 
 RETAINED_AUDIT_COUNT = 2
@@ -44,10 +43,4 @@ def select_expired_task_ids(now: datetime) -> SelectOfScalar[UUID]:
 def select_expired_submission_ids(now: datetime) -> SelectOfScalar[UUID]:
     return select(TaskSubmission.id).where(
         col(TaskSubmission.task_id).in_(select_expired_task_ids(now))
-    )
-
-
-def select_expired_task_photo_ids(now: datetime) -> SelectOfScalar[UUID]:
-    return select(Photo.id).where(
-        Photo.owner_type == "task", col(Photo.owner_id).in_(select_expired_task_ids(now))
     )
