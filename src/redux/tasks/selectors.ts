@@ -1,0 +1,88 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { getDateInZone } from '../../rules/calendar';
+import { getTaskState } from '../../rules/tasks';
+import type { ScheduledTask, TaskState, TaskView } from '../../types/tasks';
+import {
+  compareIgnoringCase,
+  compareStrings,
+  compareTimestamps,
+} from '../../utils/arrays';
+import {
+  createSortedSelector,
+  selectRecords,
+  selectTable,
+} from '../replica/selectors';
+import type { RootState } from '../rootReducer';
+import { selectCurrentUser } from '../session/selectors';
+import { selectSiteTimeZone, selectSiteToday } from '../sites/selectors';
+import { selectNow } from '../syncStatus/selectors';
+
+/** `done` includes cancelled tasks. */
+export type TaskViews = Record<TaskView | 'missed', readonly ScheduledTask[]>;
+
+export function compareDueDates(
+  left: ScheduledTask,
+  right: ScheduledTask,
+): number {
+  return compareStrings(left.dueOn, right.dueOn);
+}
+
+function compareEndTimes(left: ScheduledTask, right: ScheduledTask): number {
+  return compareTimestamps(
+    left.submittedAt ?? left.endedAt ?? left.createdAt,
+    right.submittedAt ?? right.endedAt ?? right.createdAt,
+  );
+}
+
+const selectTasks = createSortedSelector('scheduledTask', compareDueDates);
+
+/** The viewer's tasks; a technician's own. Open ones by due date, ended ones latest first. */
+export const selectTaskViews = createSelector(
+  [
+    selectTasks,
+    selectCurrentUser,
+    selectNow,
+    (state: RootState) => selectTable(state, 'site'),
+    (state: RootState) => selectTable(state, 'region'),
+    (state: RootState) => selectSiteTimeZone(state, null),
+  ],
+  (tasks, user, nowMs, sites, regions, defaultTimeZone): TaskViews => {
+    const views: Record<keyof TaskViews, ScheduledTask[]> = {
+      overdue: [],
+      today: [],
+      upcoming: [],
+      missed: [],
+      done: [],
+    };
+    for (const task of tasks) {
+      const isOwn =
+        task.assigneeId === user?.id || task.submittedBy === user?.id;
+      if (isOwn || user?.role === 'supervisor') {
+        const region = regions.get(sites.get(task.siteId)?.regionId ?? '');
+        const today = getDateInZone(nowMs, region?.timeZone ?? defaultTimeZone);
+        const state = getTaskState(task, today);
+        views[state === 'cancelled' ? 'done' : state].push(task);
+      }
+    }
+    views.missed.reverse();
+    views.done.sort((left, right) => compareEndTimes(right, left));
+    return views;
+  },
+  { memoize: lruMemoize },
+);
+
+export function selectTaskState(
+  state: RootState,
+  task: ScheduledTask,
+): TaskState {
+  return getTaskState(task, selectSiteToday(state, task.siteId));
+}
+
+/** The templates that can be scheduled, sorted by name. */
+export const selectActiveTemplates = createSelector(
+  (state: RootState) => selectRecords(state, 'checklistTemplate'),
+  templates =>
+    templates
+      .filter(template => template.archivedAt === null)
+      .sort((left, right) => compareIgnoringCase(left.name, right.name)),
+);

@@ -1,0 +1,66 @@
+import { buildScheduledTask } from '../src/rules/mutations/taskRecords';
+import type {
+  ChecklistItem,
+  ChecklistTemplate,
+  ChecklistVersion,
+  ScheduledTask,
+} from '../src/types/tasks';
+import { createId } from '../src/utils/ids';
+import { NOW_ISO, ORGANISATION, TECHNICIAN } from './factories';
+
+export function buildChecklistItem(
+  overrides: Partial<ChecklistItem> = {},
+): ChecklistItem {
+  return {
+    id: createId(),
+    label: 'Oil level is within the marks',
+    kind: 'bool',
+    required: true,
+    min: null,
+    max: null,
+    unit: '',
+    ...overrides,
+  };
+}
+
+export function buildTemplate(
+  overrides: Partial<ChecklistTemplate> = {},
+): ChecklistTemplate {
+  const id = overrides.id ?? createId();
+  return {
+    id,
+    orgId: ORGANISATION.id,
+    name: 'Generator service',
+    version: 1,
+    versionId: id,
+    items: [buildChecklistItem()],
+    createdAt: NOW_ISO,
+    archivedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildCurrentVersion(
+  template: ChecklistTemplate,
+): ChecklistVersion {
+  const { id, versionId, version, items, createdAt } = template;
+  return { id: versionId, templateId: id, version, items, createdAt };
+}
+
+/** Due on the date of NOW_ISO and assigned to TECHNICIAN. */
+export function buildTask(
+  overrides: Partial<ScheduledTask> &
+    Pick<ScheduledTask, 'siteId' | 'templateId'>,
+): ScheduledTask {
+  const id = overrides.id ?? createId();
+  const plan = {
+    id,
+    seriesId: id,
+    type: 'pm' as const,
+    assigneeId: TECHNICIAN.id,
+    dueOn: NOW_ISO.slice(0, 10),
+    repeatDays: 0,
+    ...overrides,
+  };
+  return { ...buildScheduledTask(plan, NOW_ISO), ...overrides };
+}
