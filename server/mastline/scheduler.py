@@ -29,7 +29,7 @@ JOBS: dict[str, Job] = {
     for module in (accounts, notifications, tickets, tasks, fuel, erp, sync)
     for job in module.JOBS
 }
-POLL_INTERVAL = timedelta(seconds=15)
+MAX_POLL_INTERVAL = timedelta(seconds=15)
 RETRY_DELAY = timedelta(minutes=5)
 # A running job holds up to three connections of the pool's background share.
 WORKER_THREAD_COUNT = 3
@@ -50,7 +50,7 @@ def run_scheduler(jobs: Iterable[Job]) -> Iterator[None]:
             "interval",
             args=[job],
             name=job.name,
-            seconds=POLL_INTERVAL.total_seconds(),
+            seconds=min(job.interval, MAX_POLL_INTERVAL).total_seconds(),
             next_run_time=get_now(),
         )
     scheduler.start()

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import any_, col, select
+from sqlmodel import col, func, literal, select
 
 from mastline.accounts.lookup import get_managed_region, select_regions
 from mastline.accounts.members import lock_team
@@ -39,7 +39,9 @@ def delete_region(context: UserWriteContext, region_id: UUID) -> None:
     # Waits for any transaction that is adding a site to the region.
     context.session.refresh(region, with_for_update=True)
     members = context.session.exec(
-        select(User).where(User.org_id == context.org_id, any_(col(User.region_ids)) == region.id)
+        select(User).where(
+            User.org_id == context.org_id, literal(region.id) == func.any(col(User.region_ids))
+        )
     ).all()
     _require_deletable(context, region, has_members=any(map(_is_regional_member, members)))
 

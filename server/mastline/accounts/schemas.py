@@ -1,6 +1,6 @@
 from datetime import datetime
 from functools import cache
-from typing import Annotated, Literal
+from typing import Annotated, Literal, get_args
 from uuid import UUID
 from zoneinfo import available_timezones
 
@@ -50,6 +50,9 @@ NewPassword = Annotated[
 ]
 EmailAddress = Annotated[EmailLookup, AfterValidator(validate_email_syntax)]
 TimeZoneName = Annotated[Name, AfterValidator(validate_time_zone)]
+NotificationKinds = Annotated[
+    list[NotificationKind], Field(max_length=len(get_args(NotificationKind)))
+]
 RegionIds = Annotated[list[UUID], Field(max_length=MAX_USER_REGION_COUNT)]
 
 
@@ -78,7 +81,7 @@ class UserRecord(Record):
 
 class UserUpdatePayload(TargetPayload):
     name: Name = omittable()
-    muted_notification_kinds: list[NotificationKind] = omittable()
+    muted_notification_kinds: NotificationKinds = omittable()
     push_token: OptionalName | None = omittable()
 
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from itertools import groupby
 
-from sqlmodel import Session, all_, col, select, update
+from sqlmodel import Session, col, func, select, update
 
 from mastline.core.database import match_any
 from mastline.core.jobs import Job
@@ -37,7 +37,7 @@ def email_unread_notifications(session: Session, now: datetime) -> None:
             col(Notification.emailed_at).is_(None),
             col(Notification.created_at).between(now - MAX_NOTIFICATION_AGE, now - EMAIL_DELAY),
             match_any(Notification.kind, EMAILED_KINDS),
-            col(Notification.kind) != all_(col(User.muted_notification_kinds)),
+            col(Notification.kind) != func.all(col(User.muted_notification_kinds)),
             col(User.active),
             # An address is unconfirmed until its invitation is accepted.
             col(User.password_hash).is_not(None),

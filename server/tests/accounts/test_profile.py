@@ -15,3 +15,9 @@ def test_profile_update_cannot_raise_rights(technician):
 
     user = technician.get_record("user", technician.id)
     assert (user["role"], user["isAdmin"]) == ("technician", False)
+
+
+def test_muted_kinds_cannot_outnumber_the_kinds(technician):
+    payload = {"id": technician.id, "mutedNotificationKinds": ["critical_alarm"] * 100}
+
+    assert technician.send("user.update", payload)["statusCode"] == 422
