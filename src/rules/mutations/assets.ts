@@ -1,0 +1,53 @@
+import type { MutationDescription } from '../../types/outbox';
+import type { Asset } from '../../types/records';
+import {
+  describeSite,
+  insertRecord,
+  patchRecord,
+  removeRecord,
+  type EntityMutationDefinitions,
+  type RecordReader,
+} from './definition';
+
+function describeAsset(
+  verb: string,
+  asset: Pick<Asset, 'siteId' | 'type'> | undefined,
+  records: RecordReader,
+): MutationDescription {
+  return {
+    title: asset ? `${verb} asset: ${asset.type}` : `${verb} asset`,
+    subtitle: describeSite(records, asset?.siteId),
+  };
+}
+
+export const assetMutations: EntityMutationDefinitions<'asset'> = {
+  'asset.create': {
+    reduce: (payload, { records }) =>
+      records.get('site', payload.siteId)
+        ? insertRecord(records, 'asset', {
+            ...payload,
+            serial: payload.serial ?? '',
+            make: payload.make ?? '',
+            installedOn: payload.installedOn ?? null,
+            status: payload.status ?? 'in_service',
+            lastAuditedAt: null,
+          })
+        : [],
+    describe: (payload, records) => describeAsset('Add', payload, records),
+    getDependencyIds: ({ siteId }) => [siteId],
+  },
+
+  'asset.update': {
+    reduce: (payload, { records }) =>
+      patchRecord(records, 'asset', payload.id, payload),
+    describe: ({ id }, records) =>
+      describeAsset('Edit', records.get('asset', id), records),
+    getDependencyIds: ({ siteId }) => [siteId],
+  },
+
+  'asset.delete': {
+    reduce: ({ id }) => removeRecord('asset', id),
+    describe: ({ id }, records) =>
+      describeAsset('Delete', records.get('asset', id), records),
+  },
+};

@@ -1,0 +1,3 @@
+import type { MutationDefinitions } from './definition';
+
+export const fuelMutations = {} satisfies Partial<MutationDefinitions>;
