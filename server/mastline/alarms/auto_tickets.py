@@ -14,7 +14,13 @@ from mastline.models.tickets import Ticket, TicketUpdate, TicketUpdateKind
 from mastline.tickets.creation import NewTicket, create_tickets
 from mastline.tickets.links import AlarmLink, LinkedTicket, load_latest_linked_tickets
 from mastline.tickets.rules import compute_due_at, is_more_severe
-from mastline.tickets.timeline import Timeline, add_server_status_change, add_update, load_timelines
+from mastline.tickets.timeline import (
+    Timeline,
+    add_server_status_change,
+    add_update,
+    load_timelines,
+    unassign_deactivated_users,
+)
 
 TICKET_CHANGING_KINDS = ("raised", "escalated", "cleared")
 
@@ -105,9 +111,8 @@ def _update_open_tickets(context: WriteContext, outcomes: Sequence[AlarmOutcome]
     tickets_by_link: dict[tuple[UUID, str | None], list[Ticket]] = defaultdict(list)
     for ticket in tickets:
         tickets_by_link[ticket.site_id, ticket.alarm_code].append(ticket)
-    timelines = load_timelines(
-        session, [ticket.id for ticket in tickets if ticket.status == "resolved"]
-    )
+    resolved_tickets = [ticket for ticket in tickets if ticket.status == "resolved"]
+    timelines = load_timelines(session, [ticket.id for ticket in resolved_tickets])
     open_alarm_ids = load_open_alarm_ids(
         session, {_get_link(outcome) for outcome in outcomes if outcome.kind == "cleared"}
     )
@@ -125,6 +130,7 @@ def _update_open_tickets(context: WriteContext, outcomes: Sequence[AlarmOutcome]
             if outcome.kind == "raised":
                 _record_new_raise(context, ticket, timelines[ticket.id], outcome)
             _raise_ticket_severity(context, ticket, outcome)
+    unassign_deactivated_users(context, resolved_tickets, timelines)
 
 
 def _record_new_raise(

@@ -3,13 +3,13 @@
 from collections.abc import Sequence
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import Field, SkipValidation, ValidationError
+from pydantic import Field, SkipValidation, TypeAdapter, ValidationError
 
 from mastline.core.errors import ApiError, convert_validation_errors
 from mastline.core.limits import MAX_INTEGRATION_ITEM_COUNT
 from mastline.core.schemas import ApiModel, ItemResult
 
-Item = TypeVar("Item", bound=ApiModel)
+Item = TypeVar("Item")
 
 # Documented as a list of `Item`, but left for `ItemBatch` to validate.
 ItemList = Annotated[
@@ -31,9 +31,10 @@ class ItemBatch(Generic[Item]):
     def __init__(self, item_type: type[Item], raw_items: Sequence[object]) -> None:
         self.items: dict[int, Item] = {}
         self._results = [SUCCESS] * len(raw_items)
+        adapter = TypeAdapter(item_type)
         for index, raw_item in enumerate(raw_items):
             try:
-                self.items[index] = item_type.model_validate(raw_item)
+                self.items[index] = adapter.validate_python(raw_item)
             except ValidationError as error:
                 self.fail(index, convert_validation_errors(error.errors()))
 

@@ -1,13 +1,17 @@
-from typing import TypeVar
+from typing import Protocol, TypeVar
 
 from mastline.changes.context import WriteContext
-from mastline.integration.alertmanager import AlertmanagerAlert
 from mastline.integration.batches import ItemBatch
-from mastline.integration.schemas import IntegrationAlarm, IntegrationTicket
 from mastline.models.sites import build_code_key
 from mastline.sites.lookup import SiteSummary, build_unknown_site_code_error, lock_site_summaries
 
-SiteItem = TypeVar("SiteItem", IntegrationAlarm, IntegrationTicket, AlertmanagerAlert)
+
+class HasSiteCode(Protocol):
+    @property
+    def site_code(self) -> str: ...
+
+
+SiteItem = TypeVar("SiteItem", bound=HasSiteCode)
 
 
 def lock_item_sites(

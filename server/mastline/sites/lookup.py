@@ -45,23 +45,8 @@ def lock_sites(session: Session, site_ids: Collection[UUID]) -> dict[UUID, Site]
     return {site.id: site for site in session.exec(statement)}
 
 
-def lock_sites_by_code(context: WriteContext, codes: Collection[str]) -> dict[str, Site]:
-    """Lock the organisation's unarchived sites with these codes. Keys are `build_code_key(code)`."""
-    statement = (
-        select(Site)
-        .where(
-            Site.org_id == context.org_id,
-            match_any(Site.code_key, {build_code_key(code) for code in codes}),
-            col(Site.archived_at).is_(None),
-        )
-        .order_by(col(Site.id))
-        .with_for_update(key_share=True)
-    )
-    return {site.code_key: site for site in context.session.exec(statement)}
-
-
 def lock_site_summaries(context: WriteContext, codes: Collection[str]) -> dict[str, SiteSummary]:
-    """Like `lock_sites_by_code`, without the cost of building ORM objects."""
+    """Lock the organisation's unarchived sites with these codes, keyed by `build_code_key`."""
     rows = context.session.connection().execute(
         LOCK_SITE_SUMMARIES,
         {"org_id": context.org_id, "code_keys": list({build_code_key(code) for code in codes})},

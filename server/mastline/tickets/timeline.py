@@ -14,6 +14,7 @@ from sqlmodel import Session, col, select
 
 from mastline.changes.context import WriteContext
 from mastline.core.database import match_any
+from mastline.models.accounts import User
 from mastline.models.tickets import Ticket, TicketStatus, TicketUpdate, TicketUpdateKind
 
 ASSIGNMENT_KINDS = ("created", "assigned", "unassigned")
@@ -103,6 +104,26 @@ def add_server_status_change(
         at=compute_update_time(base, context.now),
     )
     add_status_change(context, ticket, timeline, update)
+
+
+def unassign_deactivated_users(
+    context: WriteContext, tickets: Collection[Ticket], timelines: dict[UUID, Timeline]
+) -> None:
+    """Return reopened tickets to `open` if their assignee has since been deactivated."""
+    reopened_tickets = [ticket for ticket in tickets if ticket.status == "in_progress"]
+    if not reopened_tickets:
+        return
+    assignee_ids = {ticket.assignee_id for ticket in reopened_tickets}
+    deactivated_ids = set(
+        context.session.exec(
+            select(User.id).where(match_any(User.id, assignee_ids), ~col(User.active))
+        )
+    )
+    for ticket in reopened_tickets:
+        if ticket.assignee_id in deactivated_ids:
+            add_server_status_change(
+                context, ticket, timelines[ticket.id], kind="unassigned", status_to="open"
+            )
 
 
 def _find_latest(updates: Iterable[TicketUpdate]) -> TicketUpdate:

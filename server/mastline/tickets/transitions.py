@@ -35,6 +35,7 @@ from mastline.tickets.timeline import (
     compute_update_time,
     find_assignment,
     load_timelines,
+    unassign_deactivated_users,
 )
 
 FIELD_ACTIONS = ("start", "resolve")
@@ -66,6 +67,8 @@ def apply_transition(
 
     was_closed = ticket.closed_at is not None
     add_status_change(context, ticket, timeline, update)
+    if action == "reopen":
+        unassign_deactivated_users(context, [ticket], {ticket.id: timeline})
     if was_closed and not update.is_superseded:
         _resend_ticket_history(context, ticket)
     _notify_of_transition(context, ticket, site, update)

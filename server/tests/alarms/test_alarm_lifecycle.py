@@ -65,7 +65,7 @@ def test_older_repeat_does_not_replace_the_severity(integration_client, admin):
 
 
 @pytest.mark.parametrize(
-    "events", permutations([{"raisedAt": EIGHT}, {"clearedAt": NINE}, {"raisedAt": TEN}])
+    "events", list(permutations([{"raisedAt": EIGHT}, {"clearedAt": NINE}, {"raisedAt": TEN}]))
 )
 def test_newest_raise_stays_open_in_any_arrival_order(integration_client, admin, events):
     for event in events:
@@ -75,7 +75,7 @@ def test_newest_raise_stays_open_in_any_arrival_order(integration_client, admin,
 
 
 @pytest.mark.parametrize(
-    "events", permutations([{"clearedAt": NINE}, {"raisedAt": TEN}, {"clearedAt": ELEVEN}])
+    "events", list(permutations([{"clearedAt": NINE}, {"raisedAt": TEN}, {"clearedAt": ELEVEN}]))
 )
 def test_raise_older_than_the_latest_clear_stays_cleared_in_any_arrival_order(
     integration_client, admin, events

@@ -9,6 +9,7 @@ from tests.support.tickets import (
     advance_ticket,
     apply_transition,
     create_ticket,
+    deactivate_technician,
     get_past_time,
     get_ticket,
     list_updates,
@@ -189,3 +190,15 @@ def test_long_message_is_cut_to_the_title_limit(integration_client, admin):
     post_alarm(integration_client, message="x" * 500)
 
     assert len(admin.list_records("ticket")[0]["title"]) == 200
+
+
+def test_new_raise_returns_the_ticket_of_a_deactivated_technician_to_open(
+    integration_client, admin, technician, ticket
+):
+    clear_alarm(integration_client)
+    advance_ticket(admin, ticket, "resolved")
+    deactivate_technician(admin, technician)
+
+    post_alarm(integration_client)
+
+    assert list_statuses(admin) == ["open"]

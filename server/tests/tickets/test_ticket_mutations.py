@@ -12,6 +12,7 @@ from tests.support.tickets import (
     build_ticket,
     create_ticket,
     create_ticket_with_status,
+    deactivate_technician,
     get_ticket,
     list_notification_titles,
     list_updates,
@@ -282,3 +283,13 @@ def test_unassigning_returns_unresolved_work(
 
     record = get_ticket(admin, ticket)
     assert (record["status"], record["assigneeId"] is not None) == (expected_status, keeps_assignee)
+
+
+def test_reopened_ticket_of_a_deactivated_technician_returns_to_open(admin, technician, site):
+    ticket = create_ticket_with_status(admin, site, "resolved")
+    deactivate_technician(admin, technician)
+
+    apply_transition(admin, ticket, "reopen")
+
+    record = get_ticket(admin, ticket)
+    assert (record["status"], record["assigneeId"]) == ("open", None)
