@@ -3,13 +3,13 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from tests.support.accounts import deactivate_member
 from tests.support.alarms import build_alarm, list_open_alarms, post_alarm, post_alarms
 from tests.support.assets import create_asset
 from tests.support.tickets import (
     advance_ticket,
     apply_transition,
     create_ticket,
-    deactivate_technician,
     get_past_time,
     get_ticket,
     list_updates,
@@ -197,7 +197,7 @@ def test_new_raise_returns_the_ticket_of_a_deactivated_technician_to_open(
 ):
     clear_alarm(integration_client)
     advance_ticket(admin, ticket, "resolved")
-    deactivate_technician(admin, technician)
+    deactivate_member(admin, technician)
 
     post_alarm(integration_client)
 

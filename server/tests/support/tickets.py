@@ -75,7 +75,3 @@ def list_updates(device, ticket):
 
 def list_notification_titles(device, kind):
     return [row["title"] for row in device.list_records("notification") if row["kind"] == kind]
-
-
-def deactivate_technician(admin, technician):
-    admin.post(f"/users/{technician.id}/deactivate").raise_for_status()

@@ -5,6 +5,7 @@ import pytest
 
 from mastline.changes.context import WriteContext
 from mastline.tickets.transitions import unassign_user_tickets
+from tests.support.accounts import deactivate_member
 from tests.support.assets import create_asset
 from tests.support.photos import upload_photo
 from tests.support.tickets import (
@@ -12,7 +13,6 @@ from tests.support.tickets import (
     build_ticket,
     create_ticket,
     create_ticket_with_status,
-    deactivate_technician,
     get_ticket,
     list_notification_titles,
     list_updates,
@@ -287,7 +287,7 @@ def test_unassigning_returns_unresolved_work(
 
 def test_reopened_ticket_of_a_deactivated_technician_returns_to_open(admin, technician, site):
     ticket = create_ticket_with_status(admin, site, "resolved")
-    deactivate_technician(admin, technician)
+    deactivate_member(admin, technician)
 
     apply_transition(admin, ticket, "reopen")
 
