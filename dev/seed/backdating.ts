@@ -9,6 +9,11 @@ const BACKDATE_ALARM_TICKETS = `
   UPDATE ticket_update SET at = CASE kind WHEN 'created' THEN created_at ELSE alarm_cleared_at END
   FROM ticket WHERE ticket.id = ticket_id AND kind IN ('created', 'alarm_cleared')`;
 
+// A loss is confirmed by the six hours of readings that follow it.
+const BACKDATE_FUEL_LOSS_ALARMS = `
+  UPDATE alarm SET raised_at = ended_at + interval '6 hours', last_raised_at = ended_at + interval '6 hours'
+  FROM fuel_loss WHERE fuel_loss.site_id = alarm.site_id AND code = 'FUEL_LOSS'`;
+
 const BACKDATE_NOTIFICATIONS = `
   UPDATE notification SET created_at = coalesce(
     CASE kind
@@ -19,7 +24,7 @@ const BACKDATE_NOTIFICATIONS = `
       WHEN 'ticket_overdue' THEN (SELECT due_at FROM ticket WHERE id = target_id)
       WHEN 'fill_flagged' THEN (SELECT at FROM fuel_fill WHERE id = target_id)
       WHEN 'fill_rejected' THEN (SELECT decided_at FROM fuel_fill WHERE id = target_id)
-      WHEN 'task_assigned' THEN created_at - (20 + random() * 9) * interval '1 day'
+      WHEN 'task_assigned' THEN created_at - interval '7 days'
     END,
     created_at
   );
@@ -31,6 +36,13 @@ export async function backdateAlarmTickets({
   settings,
 }: SeedContext): Promise<void> {
   await queryDatabase(settings.DATABASE_URL, BACKDATE_ALARM_TICKETS);
+}
+
+export async function backdateFuelLossAlarms(
+  context: SeedContext,
+): Promise<void> {
+  await queryDatabase(context.settings.DATABASE_URL, BACKDATE_FUEL_LOSS_ALARMS);
+  await backdateAlarmTickets(context);
 }
 
 /** Gives each notification the time of its event, and leaves only the recent ones unread. */

@@ -1,12 +1,13 @@
+import { existsSync } from 'node:fs';
 import type { PanelConfig } from '../preview/config';
 import { queryDatabase } from '../server/database';
 import { runServerCommand, type ServerSettings } from '../server/server';
-import { backdateNotifications } from './backdating';
+import { backdateFuelLossAlarms, backdateNotifications } from './backdating';
 import type { SeedContext } from './context';
 import { FLEET } from './fleet';
 import { seedMinorAlarms } from './seedAlarms';
 import { seedAssets } from './seedAssets';
-import { analyseFuel, seedFills, seedTelemetry } from './seedFuel';
+import { seedFills, seedTelemetry } from './seedFuel';
 import { seedOrganisation } from './seedOrganisation';
 import {
   ensureSeedStateTable,
@@ -17,17 +18,16 @@ import { seedTasks } from './seedTasks';
 import { seedTickets } from './seedTickets';
 import { TEST_LOGINS } from './team';
 
-/** The scheduler would run these within minutes, but their results belong on the first screen. */
-const JOB_NAMES = [
-  'mark-missed-tasks',
-  'send-task-reminders',
-  'notify-overdue-tickets',
-];
-
-async function runJobs({ settings }: SeedContext): Promise<void> {
+/** The scheduler would run these jobs within minutes, but their results belong on the first screen. */
+async function runJobs(context: SeedContext): Promise<void> {
+  const runJob = (name: string) =>
+    runServerCommand(context.settings, ['run-job', name]);
   await Promise.all(
-    JOB_NAMES.map(name => runServerCommand(settings, ['run-job', name])),
+    ['analyse-fuel', 'mark-missed-tasks', 'send-task-reminders'].map(runJob),
   );
+  await backdateFuelLossAlarms(context);
+  await runJob('notify-overdue-tickets');
+  await backdateNotifications(context);
 }
 
 async function runStep<Result>(
@@ -52,15 +52,15 @@ async function seedDatabase(
   const context = await runStep(`Team and ${FLEET.length} sites`, () =>
     seedOrganisation(settings, serverUrl, seededAt),
   );
-  await runStep('Assets', () => seedAssets(context));
-  await runStep('Fuel fills and receipts', () => seedFills(context));
-  await runStep('A month of telemetry', () => seedTelemetry(context));
-  await runStep('Checklists, tasks and audits', () => seedTasks(context));
-  await runStep('Fuel analysis', () => analyseFuel(context));
+  await Promise.all([
+    runStep('A month of telemetry', () => seedTelemetry(context)),
+    runStep('Fuel fills and receipts', () => seedFills(context)),
+    runStep('Assets', () => seedAssets(context)),
+  ]);
   await runStep('Alarms', () => seedMinorAlarms(context));
   await runStep('Tickets', () => seedTickets(context));
-  await runStep('Scheduled jobs', () => runJobs(context));
-  await backdateNotifications(context);
+  await runStep('Checklists, tasks and audits', () => seedTasks(context));
+  await runStep('Fuel analysis and reminders', () => runJobs(context));
   await insertSeedState(
     settings.DATABASE_URL,
     seededAt,
@@ -91,6 +91,10 @@ export async function ensureSeed(
   if (apiKey === undefined) {
     await assertDatabaseEmpty(settings.DATABASE_URL);
     apiKey = await seedDatabase(settings, serverUrl);
+  } else if (!existsSync(settings.MEDIA_DIRECTORY)) {
+    console.warn(
+      `The seed's photos are not in ${settings.MEDIA_DIRECTORY}: run \`npm run dev -- --reset\` to erase the database and seed it again.`,
+    );
   }
   return {
     apiKey,

@@ -100,7 +100,7 @@ const STANDARD_MODEL = {
 };
 
 const MODEL_OVERRIDES: Record<string, Partial<SiteModel>> = {
-  // A theft at night, and a gap in the chart.
+  // A theft at night, and estimated days in the chart.
   'TWR-0142': {
     ...STANDARD_MODEL,
     levelPct: 35,

@@ -1,5 +1,4 @@
 import type { PayloadOf } from '../../src/types/mutations';
-import { runServerCommand } from '../server/server';
 import type { Delivery } from '../simulator/model';
 import { roundNumber } from '../simulator/random';
 import {
@@ -179,8 +178,4 @@ export async function seedTelemetry(context: SeedContext): Promise<void> {
   }
   await postReadings(context.integration, readings);
   await recordManualReadings(context);
-}
-
-export async function analyseFuel({ settings }: SeedContext): Promise<void> {
-  await runServerCommand(settings, ['run-job', 'analyse-fuel']);
 }

@@ -4,11 +4,7 @@ import { FLEET } from '../seed/fleet';
 import { loadSeedState, saveSimulatedUntil } from '../seed/seedState';
 import { IntegrationClient } from '../server/apiClient';
 import { getDevelopmentDatabaseUrl } from '../server/database';
-import {
-  HISTORY_PERIOD_MS,
-  computeFutureStates,
-  getInitialState,
-} from './model';
+import { HISTORY_PERIOD_MS, computeFutureStates } from './model';
 import { buildReadings, postReadings } from './readings';
 import { MINUTE_MS } from './time';
 
@@ -26,12 +22,7 @@ async function postDueReadings(
   const now = Date.now();
   const startTime = Math.max(simulatedUntil, now - HISTORY_PERIOD_MS);
   const readings = FLEET.flatMap(site => {
-    const states = computeFutureStates(
-      site,
-      seededAt,
-      getInitialState(site, seededAt),
-      now,
-    );
+    const states = computeFutureStates(site, seededAt, now);
     return buildReadings(
       site,
       seededAt,

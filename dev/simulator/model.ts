@@ -154,15 +154,14 @@ export function computeHistory(site: SiteModel, seededAt: number): SiteHistory {
   return { states: states.reverse(), deliveries: deliveries.reverse() };
 }
 
-/** Returns the states after `start` up to `endTime`. A tanker refills a nearly empty tank. */
+/** Returns the states after the initial one, up to `endTime`. A tanker refills a nearly empty tank. */
 export function computeFutureStates(
   site: SiteModel,
   seededAt: number,
-  start: SiteState,
   endTime: number,
 ): SiteState[] {
   const states: SiteState[] = [];
-  let state = start;
+  let state = getInitialState(site, seededAt);
   while (state.time + STEP_MS <= endTime) {
     state = applyStep(site, seededAt, state, 1);
     if (state.volumeL < REORDER_FRACTION * site.tankCapacityL) {
