@@ -1,5 +1,14 @@
-import type { Severity, Ticket, TicketStatus } from '../types/records';
+import type {
+  Role,
+  Severity,
+  Ticket,
+  TicketStatus,
+  User,
+} from '../types/records';
+import { compareTimestamps } from '../utils/arrays';
 import { HOUR_MS } from '../utils/durations';
+
+export type TicketView = 'open' | 'mine' | 'closed';
 
 /** The `number` of a ticket that the server has not numbered yet. */
 export const UNASSIGNED_TICKET_NUMBER = 0;
@@ -42,4 +51,34 @@ export function getDueAt(severity: Severity, createdAt: string): string {
 
 export function formatTicketNumber({ number }: Pick<Ticket, 'number'>): string {
   return number === UNASSIGNED_TICKET_NUMBER ? 'New' : `#${number}`;
+}
+
+export function getDefaultTicketView(role: Role): TicketView {
+  return role === 'supervisor' ? 'open' : 'mine';
+}
+
+/** A supervisor's own tickets include those that they raised. */
+export function isOwnTicket(ticket: Ticket, user: User): boolean {
+  return (
+    ticket.assigneeId === user.id ||
+    (user.role === 'supervisor' && ticket.createdBy === user.id)
+  );
+}
+
+function getSortRank(ticket: Ticket): number {
+  if (!isTicketOpen(ticket)) {
+    return 2;
+  }
+  return ticket.status === 'resolved' ? 1 : 0;
+}
+
+/** Unresolved, then resolved, each by `dueAt`; then closed and cancelled, newest first. */
+export function compareTickets(left: Ticket, right: Ticket): number {
+  if (left.closedAt !== null && right.closedAt !== null) {
+    return compareTimestamps(right.closedAt, left.closedAt);
+  }
+  return (
+    getSortRank(left) - getSortRank(right) ||
+    compareTimestamps(left.dueAt, right.dueAt)
+  );
 }
