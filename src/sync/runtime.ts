@@ -34,6 +34,7 @@ export interface AppRuntime<S extends SyncServices = SyncServices> {
   setServerUrl(address: string): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
   startSession(login: LoginResponse): Promise<void>;
+  changePassword(currentPassword: string, newPassword: string): Promise<void>;
   signOut(): Promise<void>;
   /** Throws if nobody is signed in. */
   getWorkspace(): Workspace;
@@ -175,6 +176,8 @@ export function createAppRuntime<S extends SyncServices>(
     setServerUrl: address => sessions.setServerUrl(address),
     signIn: (email, password) => sessions.signIn(email, password),
     startSession: login => sessions.startSession(login),
+    changePassword: (currentPassword, newPassword) =>
+      sessions.changePassword(currentPassword, newPassword),
     signOut: () => sessions.signOut(),
 
     getWorkspace() {

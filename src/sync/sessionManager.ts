@@ -109,21 +109,23 @@ export class SessionManager {
     await this.startSession(login);
   }
 
-  /** For the user who is already signed in, this replaces only the token. */
-  startSession({ token, user }: LoginResponse): Promise<void> {
-    return this.enqueue(async () => {
-      const serverUrl = this.getServerUrl();
-      if (this.workspace?.scopeId !== getScopeId(serverUrl, user.id)) {
-        await this.endSession('requested');
-        await this.openWorkspace(serverUrl, user.id);
-      }
-      this.store.dispatch(
-        sessionStarted({ serverUrl, token, user, isExpired: false }),
-      );
-      this.store.dispatch(preferencesChanged({ lastEmail: user.email }));
-      this.workspace?.engine.syncNow();
-      await this.options.persistedStore.flush();
-    });
+  startSession(login: LoginResponse): Promise<void> {
+    return this.enqueue(() => this.applyLogin(login));
+  }
+
+  /**
+   * The server revokes the current token. As one transition, the new token is in place before
+   * any 401 for the old one is handled.
+   */
+  changePassword(currentPassword: string, newPassword: string): Promise<void> {
+    const body = { currentPassword, newPassword };
+    return this.enqueue(async () =>
+      this.applyLogin(
+        await this.api.request(http =>
+          http.POST('/auth/password/change', { body }),
+        ),
+      ),
+    );
   }
 
   /** Works offline. The outbox, drafts and unsent photos stay for the user's next sign-in. */
@@ -148,6 +150,21 @@ export class SessionManager {
 
   waitUntilIdle(): Promise<void> {
     return this.enqueue(async () => {});
+  }
+
+  /** For the user who is already signed in, this replaces only the token. */
+  private async applyLogin({ token, user }: LoginResponse): Promise<void> {
+    const serverUrl = this.getServerUrl();
+    if (this.workspace?.scopeId !== getScopeId(serverUrl, user.id)) {
+      await this.endSession('requested');
+      await this.openWorkspace(serverUrl, user.id);
+    }
+    this.store.dispatch(
+      sessionStarted({ serverUrl, token, user, isExpired: false }),
+    );
+    this.store.dispatch(preferencesChanged({ lastEmail: user.email }));
+    this.workspace?.engine.syncNow();
+    await this.options.persistedStore.flush();
   }
 
   private getToken(): string | null {
