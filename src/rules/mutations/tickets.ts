@@ -142,8 +142,15 @@ export const ticketMutations: EntityMutationDefinitions<'ticket'> = {
   },
 
   'ticket.update': {
-    reduce: (payload, { records }) =>
-      patchRecord(records, 'ticket', payload.id, payload),
+    reduce(payload, { records }) {
+      const { id, severity } = payload;
+      const ticket = records.get('ticket', id);
+      const dueAt =
+        ticket && severity && severity !== ticket.severity
+          ? getDueAt(severity, ticket.createdAt)
+          : undefined;
+      return patchRecord(records, 'ticket', id, { ...payload, dueAt });
+    },
     describe: createDescriber('Edit'),
     getDependencyIds: ({ assetId }) => [assetId],
   },
