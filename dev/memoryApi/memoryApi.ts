@@ -40,11 +40,9 @@ function buildError(status: number, code: string, message: string) {
 
 async function readBody(request: Request): Promise<unknown> {
   if (request.headers.get('Content-Type')?.startsWith('multipart/')) {
-    const fields: Record<string, unknown> = {};
-    (await request.formData()).forEach((value, name) => {
-      fields[name] = value;
-    });
-    return fields;
+    // React Native's declaration of FormData, which is not iterable, hides Node's.
+    const formData: unknown = await request.formData();
+    return Object.fromEntries(formData as Iterable<[string, unknown]>);
   }
   const text = await request.text();
   return text === '' ? undefined : JSON.parse(text);

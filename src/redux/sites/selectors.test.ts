@@ -1,0 +1,54 @@
+import { buildAlarm, buildSite, NOW_ISO } from '../../../test/factories';
+import { startTestApp } from '../../../test/startTestApp';
+import { startSyncScenario } from '../../../test/syncScenario';
+import { selectSiteSummaries, selectSiteSummary } from './selectors';
+
+test('open alarms lower health, and cleared ones do not', async () => {
+  const app = await startSyncScenario();
+  const siteId = app.site.id;
+  app.api.put('alarm', buildAlarm({ siteId, severity: 'critical' }));
+  app.api.put('alarm', buildAlarm({ siteId, severity: 'minor' }));
+  app.api.put('alarm', buildAlarm({ siteId, clearedAt: NOW_ISO }));
+
+  await app.sync();
+
+  expect(selectSiteSummary(app.getState(), siteId)).toMatchObject({
+    health: { score: 72, band: 'fair' },
+    alarmCounts: { critical: 1, major: 0, minor: 1 },
+    openTicketCount: 1,
+  });
+});
+
+test('health falls offline when 6 hours pass without data', async () => {
+  const site = buildSite({ lastDataAt: '2026-03-02T04:00:30Z' });
+  const app = await startTestApp({ records: { site: [site] } });
+  await app.setOnline(false);
+  expect(selectSiteSummary(app.getState(), site.id).health.score).toBe(100);
+
+  await app.clock.advance(60_000);
+
+  expect(selectSiteSummary(app.getState(), site.id).health.score).toBe(80);
+});
+
+test('a change to one site keeps the summary of a locally edited site', async () => {
+  const [edited, changed] = [
+    buildSite({ code: 'A' }),
+    buildSite({ code: 'B' }),
+  ];
+  const app = await startSyncScenario({ records: { site: [edited, changed] } });
+  app.api.failRequests('/sync', 503, 10);
+  await app.submit({
+    type: 'site.update',
+    payload: { id: edited.id, name: 'Renamed' },
+  });
+  const before = selectSiteSummaries(app.getState());
+
+  app.api.put('site', { ...changed, name: 'Changed' });
+  await app.sync();
+
+  const after = selectSiteSummaries(app.getState());
+  expect(after.map((summary, index) => summary === before[index])).toEqual([
+    true,
+    false,
+  ]);
+});
