@@ -11,6 +11,8 @@ from sqlmodel import Session
 
 from mastline.readings.rules import CounterValue, Measure
 
+# The scan stops at the first valid row, or at the first row before the period. With BETWEEN, the
+# planner expects few rows, and sorts the site's whole history instead of following the index.
 SELECT_LATEST_VALUES = """
     SELECT latest.value, latest.at
     FROM ROWS FROM (
@@ -20,14 +22,15 @@ SELECT_LATEST_VALUES = """
     LEFT JOIN LATERAL (
         SELECT {measure} AS value, at
         FROM power_reading
-        WHERE site_id = period.site_id
-            AND at BETWEEN period.start_at AND period.end_at
-            AND (:is_any_asset OR asset_id IS NOT DISTINCT FROM period.asset_id)
-            AND {measure} IS NOT NULL
-            AND array_position(excluded_measures, '{measure}') IS NULL
+        WHERE site_id = period.site_id AND at <= period.end_at AND (
+            at < period.start_at
+            OR (:is_any_asset OR asset_id IS NOT DISTINCT FROM period.asset_id)
+                AND {measure} IS NOT NULL
+                AND array_position(excluded_measures, '{measure}') IS NULL
+        )
         ORDER BY at DESC
         LIMIT 1
-    ) AS latest ON true
+    ) AS latest ON latest.at >= period.start_at
     ORDER BY period.ordinality
 """
 

@@ -1,7 +1,6 @@
 from uuid import uuid4
 
 import pytest
-from tests.support.photos import upload_photo
 
 from mastline.fuel.sync import select_expired_fill_ids
 from tests.support.device import SITE_POSITION
@@ -12,10 +11,11 @@ from tests.support.fuel import (
     list_flag_codes,
     run_fuel_analysis,
 )
+from tests.support.photos import upload_photo
 
 
 def upload_receipt(device, fill):
-    upload_photo(device, "fuel", fill["id"], id=fill["receiptPhotoId"])
+    upload_photo(device, "fuel", fill["id"], id=fill["receiptPhotoId"]).raise_for_status()
 
 
 def get_outcome(device, fill):

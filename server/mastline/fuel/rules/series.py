@@ -17,6 +17,9 @@ BURN_ALLOWANCE_FRACTION = 0.15
 FALLBACK_BURN_FRACTION_PER_HOUR = 0.01
 RUN_HOURS_SLACK_HOURS = 1.0
 
+# A series spans shorter outages. A longer one is usually a logger whose clock was reset.
+MAX_OUTAGE_S = 30 * 24 * SECONDS_PER_HOUR
+
 FAULT_MIN_SAMPLES = 4
 FAULT_MIN_DURATION_HOURS = 6.0
 FAULT_RUN_HOURS_WITHOUT_BURN_RATE = 12.0
@@ -102,8 +105,12 @@ def split_telemetry(telemetry: Telemetry, tank: Tank) -> tuple[list[Series], lis
         period_start = stop
     periods.append((period_start, len(samples)))
 
-    selections = [start + np.flatnonzero(is_valid[start:stop]) for start, stop in periods]
-    return [samples.select(indices) for indices in selections if len(indices)], faults
+    series = []
+    for start, stop in periods:
+        indices = start + np.flatnonzero(is_valid[start:stop])
+        outages = np.flatnonzero(np.diff(samples.times_s[indices]) > MAX_OUTAGE_S)
+        series += [samples.select(part) for part in np.split(indices, outages + 1) if len(part)]
+    return series, faults
 
 
 def find_ranges(mask: NDArray[np.bool_]) -> list[tuple[int, int]]:

@@ -42,6 +42,13 @@ def test_missing_midnight_marks_both_days_estimated():
     assert [(day.litres, day.is_estimated) for day in days] == [(30, True), (30, True), (30, False)]
 
 
+def test_sample_from_a_reset_clock_adds_no_days():
+    trace = Trace()
+    trace.hours[0] = -24 * 365 * 50
+
+    assert len(trace.analyse().days) == 3
+
+
 def test_noise_does_not_accumulate():
     days = Trace(hours=240, opening_l=900).add_noise(10).analyse().days
 

@@ -164,3 +164,11 @@ def test_fill_during_a_sensor_fault_has_no_evidence():
     trace = Trace(hours=96).add_step(48, 300).set_volume(24, 72, 370)
 
     assert list_measured_litres(trace.analyse([record_fill(trace, 48)])) == [None]
+
+
+def test_fill_during_a_long_outage_has_no_evidence_without_a_burn_rate():
+    trace = Trace(hours=96).add_step(48, 300).add_outage(10, 86)
+
+    analysis = trace.analyse([record_fill(trace, 48)], tank=TANK_WITHOUT_BURN_RATE)
+
+    assert list_measured_litres(analysis) == [None]
