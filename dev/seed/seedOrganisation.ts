@@ -13,13 +13,14 @@ import {
   SUPERVISOR,
   TECHNICIANS,
   type RegionName,
+  type TechnicianKey,
 } from './team';
 
 async function createRegions(
   admin: ApiClient,
 ): Promise<Record<RegionName, string>> {
   const [firstName, ...otherNames] = REGION_NAMES;
-  const [firstId] = admin.regionIds;
+  const [firstId] = admin.regionIds as [string];
   await admin.request('PATCH', `/regions/${firstId}`, {
     name: firstName,
     timeZone: TIME_ZONE,
@@ -32,13 +33,13 @@ async function createRegions(
     });
     regionIds[name] = region.id;
   }
-  return regionIds;
+  return regionIds as Record<RegionName, string>;
 }
 
 async function inviteTechnicians(
   admin: ApiClient,
   regionIds: Record<RegionName, string>,
-): Promise<Record<string, ApiClient>> {
+): Promise<Record<TechnicianKey, ApiClient>> {
   const technicians: Record<string, ApiClient> = {};
   for (const [key, { regionName, ...user }] of Object.entries(TECHNICIANS)) {
     technicians[key] = await admin.inviteUser({
@@ -54,7 +55,7 @@ async function inviteTechnicians(
     role: 'technician',
     regionIds: [regionIds[regionName]],
   });
-  return technicians;
+  return technicians as Record<TechnicianKey, ApiClient>;
 }
 
 function buildSiteMutation(site: SeedSite): object {

@@ -10,7 +10,7 @@ export function pickRandomItem<Item>(
   key: string,
   items: readonly Item[],
 ): Item {
-  return items[Math.floor(getRandomNumber(key, 0, items.length))];
+  return items[Math.floor(getRandomNumber(key, 0, items.length))] as Item;
 }
 
 export function roundNumber(value: number, decimalCount = 0): number {
