@@ -70,7 +70,7 @@ export async function createOrganisation(
 }
 
 /** Binds and releases `requestedPort`, or any free port if it is 0. Rejects if it is in use. */
-async function probePort(requestedPort: number): Promise<number> {
+export async function probePort(requestedPort: number): Promise<number> {
   const listener = createServer().listen(requestedPort, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;

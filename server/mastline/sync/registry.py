@@ -11,7 +11,7 @@ from mastline.readings import sync as readings
 from mastline.sites import sync as sites
 from mastline.tasks import sync as tasks
 from mastline.tickets import sync as tickets
-from mastline.workflows import fuel_mutations, photo_sync, site_deletion
+from mastline.workflows import photo_sync, site_deletion
 
 ENTITIES: dict[str, ReplicatedEntity] = {
     entity.name: entity
@@ -39,6 +39,5 @@ MUTATION_HANDLERS: MutationHandlers = {
     **alarms.MUTATION_HANDLERS,
     **readings.MUTATION_HANDLERS,
     **fuel.MUTATION_HANDLERS,
-    **fuel_mutations.MUTATION_HANDLERS,
     **tasks.MUTATION_HANDLERS,
 }

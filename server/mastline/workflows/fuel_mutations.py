@@ -1,3 +1,0 @@
-from mastline.changes.mutations import MutationHandlers
-
-MUTATION_HANDLERS: MutationHandlers = {}
