@@ -1,0 +1,108 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import {
+  LOSS_PERIOD_DAYS,
+  summariseDeliveriesByTechnician,
+  summariseLossesBySite,
+} from '../../rules/fuelLosses';
+import {
+  getTankStatus,
+  needsRefuelSoon,
+  type TankStatus,
+} from '../../rules/tank';
+import { isFlagged } from '../../rules/validation';
+import type { ValidatedRecord } from '../../types/fuel';
+import type { Site } from '../../types/records';
+import { compareTimestamps } from '../../utils/arrays';
+import { DAY_MS } from '../../utils/durations';
+import {
+  createGroupedSelector,
+  NO_RECORDS,
+  selectRecords,
+  selectTable,
+} from '../replica/selectors';
+import type { RootState } from '../rootReducer';
+import { selectSites } from '../sites/selectors';
+import { selectNow } from '../syncStatus/selectors';
+
+export interface RefuelNeed {
+  site: Site;
+  tank: TankStatus;
+}
+
+const KEEP_LAST_RESULT = { memoize: lruMemoize };
+const FLAGGED_KEY = 'flagged';
+
+function createFlaggedSelector(entity: 'fuelFill' | 'powerReading') {
+  const selectGroups = createGroupedSelector(entity, record =>
+    isFlagged(record) ? FLAGGED_KEY : null,
+  );
+  return (state: RootState): readonly ValidatedRecord[] =>
+    selectGroups(state).get(FLAGGED_KEY) ?? NO_RECORDS;
+}
+
+/** The flagged fills and readings, newest first. */
+export const selectValidationQueue = createSelector(
+  [createFlaggedSelector('fuelFill'), createFlaggedSelector('powerReading')],
+  (fills, readings): readonly ValidatedRecord[] =>
+    [...fills, ...readings].sort((left, right) =>
+      compareTimestamps(right.at, left.at),
+    ),
+  KEEP_LAST_RESULT,
+);
+
+/** The sites that are about to run out of fuel, most urgent first. */
+export const selectRefuelSoon = createSelector(
+  [
+    selectSites,
+    (state: RootState) => selectTable(state, 'siteConsumption'),
+    selectNow,
+  ],
+  (sites, consumptions, nowMs): readonly RefuelNeed[] =>
+    sites
+      .flatMap(site => {
+        const tank = getTankStatus(site, consumptions.get(site.id), nowMs);
+        return tank && needsRefuelSoon(tank) ? [{ site, tank }] : [];
+      })
+      .sort(
+        (left, right) => (left.tank.daysLeft ?? 0) - (right.tank.daysLeft ?? 0),
+      ),
+  KEEP_LAST_RESULT,
+);
+
+/** Whole days, so that the summaries are not recomputed every minute. */
+function selectLossPeriodStartMs(state: RootState): number {
+  return (Math.floor(selectNow(state) / DAY_MS) - LOSS_PERIOD_DAYS) * DAY_MS;
+}
+
+// The replica keeps undecided fills and each site's latest fill and audits, whatever their age.
+function createLossPeriodSelector<E extends 'fuelFill' | 'fuelAudit'>(
+  entity: E,
+) {
+  return createSelector(
+    [
+      (state: RootState) => selectRecords(state, entity),
+      selectLossPeriodStartMs,
+    ],
+    (records, startMs) =>
+      records.filter(record => Date.parse(record.at) >= startMs),
+    KEEP_LAST_RESULT,
+  );
+}
+
+const selectRecentFills = createLossPeriodSelector('fuelFill');
+
+export const selectLossesBySite = createSelector(
+  [
+    (state: RootState) => selectRecords(state, 'fuelLoss'),
+    selectRecentFills,
+    createLossPeriodSelector('fuelAudit'),
+  ],
+  summariseLossesBySite,
+  KEEP_LAST_RESULT,
+);
+
+export const selectDeliveriesByTechnician = createSelector(
+  [selectRecentFills],
+  summariseDeliveriesByTechnician,
+  KEEP_LAST_RESULT,
+);

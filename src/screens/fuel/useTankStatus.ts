@@ -1,0 +1,10 @@
+import { useNow } from '../../hooks/useNow';
+import { useRecord } from '../../hooks/useRecords';
+import { getTankStatus, type TankStatus } from '../../rules/tank';
+import type { Site } from '../../types/records';
+
+export function useTankStatus(site: Site | undefined): TankStatus | null {
+  const consumption = useRecord('siteConsumption', site?.id);
+  const nowMs = useNow();
+  return site ? getTankStatus(site, consumption, nowMs) : null;
+}
