@@ -8,7 +8,8 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
-from mastline.assets.history import build_asset_event, save_asset_events
+from sqlalchemy import insert
+
 from mastline.assets.schemas import AssetCreatePayload, AssetUpdatePayload
 from mastline.changes.context import UserWriteContext
 from mastline.imports.batches import (
@@ -25,7 +26,7 @@ from mastline.imports.reading.cells import quote_value
 from mastline.imports.reading.errors import InvalidValueError
 from mastline.imports.reading.tables import RowMessage
 from mastline.imports.schemas import AssetImportOptions, ImportedRow
-from mastline.models.assets import Asset, AssetEvent
+from mastline.models.assets import Asset, AssetEvent, AssetEventKind, AssetStatus
 from mastline.models.sites import Site, build_code_key
 
 FIELD_LABELS = {
@@ -50,7 +51,9 @@ def build_asset_key(site_id: UUID, serial: str, asset_type: str, make: str) -> A
 class AssetBatch:
     unmatched_assets: Mapping[AssetKey, list[Asset]]
     installed_serials: Mapping[tuple[str, str], str]
-    events: list[AssetEvent] = field(default_factory=list)
+    # Plain values: building an ORM object for each row takes longer than inserting it.
+    new_assets: list[Values] = field(default_factory=list)
+    events: list[Values] = field(default_factory=list)
 
 
 class AssetImport:
@@ -82,7 +85,9 @@ class AssetImport:
                 self._import_row(row, site, batch)
             except InvalidValueError as error:
                 self.outcomes.errors.append(RowMessage(row.row_number, str(error)))
-        save_asset_events(self.context, batch.events)
+        for table, table_rows in ((Asset, batch.new_assets), (AssetEvent, batch.events)):
+            if table_rows:
+                self.context.session.connection().execute(insert(table), table_rows)
 
     def _load_batch(self, rows: Sequence[AssetRow], site_ids: set[UUID]) -> AssetBatch:
         serials = {row.serial or "" for row in rows}
@@ -127,29 +132,26 @@ class AssetImport:
             )
         asset_id = uuid4()
         values = {
-            **values,
             "id": asset_id,
+            "org_id": self.context.org_id,
             "site_id": site.id,
             "category": category,
             "serial": row.serial or "",
+            "make": "",
+            "installed_on": None,
+            "status": "in_service",
+            "created_at": self.context.now,
+            **values,
         }
         validate_values(AssetCreatePayload, values)
         duplicate_site_code = self._warn_of_duplicate(row, site, batch)
         self.outcomes.created.append(ImportedRow(row.row_number, describe_asset(row, site)))
         if not self.options.dry_run:
-            asset = Asset(**values, org_id=self.context.org_id, created_at=self.context.now)
-            self.context.session.add(asset)
-            self.context.record_change("asset", asset.id, site.id)
-            event = build_asset_event(
-                self.context,
-                asset,
-                site,
-                "created",
-                self.context.now,
-                status_to=asset.status,
-                duplicate_site_code=duplicate_site_code,
+            batch.new_assets.append(values)
+            self.context.record_change("asset", asset_id, site.id)
+            batch.events.append(
+                self._record_event(asset_id, site, "created", values["status"], duplicate_site_code)
             )
-            batch.events.append(event)
         return asset_id
 
     def _warn_of_duplicate(self, row: AssetRow, site: Site, batch: AssetBatch) -> str | None:
@@ -180,15 +182,30 @@ class AssetImport:
         asset.sqlmodel_update(changed_values)
         self.context.record_change("asset", asset.id, site.id)
         if "status" in changed_values:
-            event = build_asset_event(
-                self.context,
-                asset,
-                site,
-                "status_changed",
-                self.context.now,
-                status_to=asset.status,
-            )
-            batch.events.append(event)
+            batch.events.append(self._record_event(asset.id, site, "status_changed", asset.status))
+
+    def _record_event(
+        self,
+        asset_id: UUID,
+        site: Site,
+        kind: AssetEventKind,
+        status: AssetStatus,
+        duplicate_site_code: str | None = None,
+    ) -> Values:
+        """Log the change of a new history entry, and return the row to insert for it."""
+        event_id = uuid4()
+        self.context.record_change("assetEvent", event_id, site.id)
+        return {
+            "id": event_id,
+            "asset_id": asset_id,
+            "kind": kind,
+            "at": self.context.now,
+            "user_id": self.context.actor.id,
+            "event_site_id": site.id,
+            "event_site_code": site.code,
+            "status_to": status,
+            "duplicate_site_code": duplicate_site_code,
+        }
 
 
 def describe_asset(row: AssetRow, site: Site) -> str:

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, String, literal
+from sqlalchemy import ARRAY, ColumnElement, String, any_, literal
 from sqlmodel import Session, col, func, select
 
 from mastline.accounts.lookup import select_regions
@@ -31,9 +31,17 @@ def load_sites_by_code(
     context: UserWriteContext, codes: Collection[str], *, should_lock: bool
 ) -> tuple[dict[str, Site], set[UUID]]:
     """Return unarchived sites by `build_code_key(code)`, and the ids of those in the actor's scope."""
+    # One index probe per code. With `code_key = ANY(...)`, the planner scans all of the
+    # organisation's sites for each batch while its statistics lag behind the import.
+    code_key = func.unnest(
+        literal(list(set(map(build_code_key, codes))), ARRAY(String))
+    ).column_valued()
+    site_id = select(Site.id).where(
+        Site.org_id == context.org_id, Site.code_key == code_key, col(Site.archived_at).is_(None)
+    )
+    site_ids = context.session.exec(select(code_key, site_id.scalar_subquery()))
     statement = select(Site).where(
-        Site.org_id == context.org_id,
-        match_any(Site.code_key, {build_code_key(code) for code in codes}),
+        match_any(Site.id, [found_id for _, found_id in site_ids if found_id]),
         col(Site.archived_at).is_(None),
     )
     if should_lock:
@@ -60,20 +68,21 @@ def find_installed_serials(
     context: UserWriteContext, serials: Collection[str]
 ) -> dict[tuple[str, str], str]:
     """Map the case-folded make and serial of installed assets to their site's code."""
+    site_code = select(Site.code).where(Site.id == Asset.site_id).scalar_subquery()
     rows = context.session.exec(
-        select(Asset.make, Asset.serial, Site.code)
-        .join(Site)
-        .where(
+        select(Asset.make, Asset.serial, site_code).where(
             Asset.org_id == context.org_id,
             _match_serials(serials),
             Asset.status != "removed",
             col(Asset.deleted_at).is_(None),
         )
     )
-    return {(make.casefold(), serial.casefold()): site_code for make, serial, site_code in rows}
+    return {(make.casefold(), serial.casefold()): code for make, serial, code in rows}
 
 
 def _match_serials(serials: Collection[str]) -> ColumnElement[bool]:
-    # Both sides use SQL's lower(), which depends on the database's locale.
-    lower_serials = select(func.lower(func.unnest(literal(list(serials), ARRAY(String)))))
-    return func.lower(Asset.serial).in_(lower_serials)
+    # SQL's lower() folds only ASCII in the C locale. A join with unnest() would let it fold both
+    # sides, but is planned as a nested loop while the table's statistics lag behind an import.
+    lower_serials = {serial.lower() for serial in serials}
+    lower_serials |= {serial.encode().lower().decode() for serial in serials}
+    return func.lower(Asset.serial) == any_(literal(list(lower_serials), ARRAY(String)))

@@ -21,3 +21,15 @@ def save_workbook(workbook):
     buffer = io.BytesIO()
     workbook.save(buffer)
     return buffer.getvalue()
+
+
+def post_import(device, kind, content, **fields):
+    return device.post(f"/imports/{kind}", files={"file": ("list", content)}, data=fields)
+
+
+def get_counts(response):
+    """Return the numbers of created, updated, unchanged and refused rows."""
+    assert response.status_code == 200, response.text
+    result = response.json()
+    counts = (result[name] for name in ("createdCount", "updatedCount", "unchangedCount"))
+    return (*counts, len(result["errors"]))
