@@ -11,8 +11,6 @@ import {
   rmSync,
   writeFileSync,
 } from 'node:fs';
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import {
@@ -23,6 +21,7 @@ import {
 import {
   assertServerInstalled,
   migrateDatabase,
+  probePort,
   startServer,
   type ServerSettings,
 } from './server/server';
@@ -39,12 +38,6 @@ const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
 const API_URL = `http://127.0.0.1:${API_PORT}`;
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
-
-async function probePort(port: number): Promise<void> {
-  const listener = createServer().listen(port, '127.0.0.1');
-  await once(listener, 'listening');
-  await once(listener.close(), 'close');
-}
 
 async function assertPortsFree(): Promise<void> {
   for (const [variableName, port] of Object.entries({
