@@ -1,4 +1,7 @@
 import type { ScreenTable } from '../../types/routes';
 import type { SiteRoutes } from '../../types/routes/sites';
+import { SiteDetailScreen } from './SiteDetailScreen';
 
-export const siteScreens = {} as ScreenTable<SiteRoutes>;
+export const siteScreens = {
+  SiteDetail: SiteDetailScreen,
+} as ScreenTable<SiteRoutes>;
