@@ -1,4 +1,5 @@
 export type SyncRoutes = {
   SyncQueue: undefined;
+  SyncItem: { itemId: string };
   Drafts: undefined;
 };
