@@ -1,4 +1,15 @@
 import type { ScreenTable } from '../../types/routes';
 import type { TaskRoutes } from '../../types/routes/tasks';
+import { ArchivedTaskScreen } from './ArchivedTaskScreen';
+import { ChecklistRunScreen } from './ChecklistRunScreen';
+import { TaskDetailScreen } from './TaskDetailScreen';
+import { TaskRescheduleScreen } from './TaskRescheduleScreen';
+import { TaskScheduleScreen } from './TaskScheduleScreen';
 
-export const taskScreens = {} as ScreenTable<TaskRoutes>;
+export const taskScreens: ScreenTable<TaskRoutes> = {
+  TaskDetail: TaskDetailScreen,
+  ArchivedTask: ArchivedTaskScreen,
+  TaskSchedule: TaskScheduleScreen,
+  TaskReschedule: TaskRescheduleScreen,
+  ChecklistRun: ChecklistRunScreen,
+};

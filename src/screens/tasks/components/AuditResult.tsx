@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import CopyIcon from 'lucide-react-native/icons/copy';
+import Ticket from 'lucide-react-native/icons/ticket';
+import {
+  Card,
+  Grid,
+  InlineStatus,
+  LabeledValue,
+  ListRow,
+  Notice,
+  Pill,
+  RowGroup,
+  SectionHeader,
+} from '../../../components/ui';
+import { useRecord } from '../../../hooks/useRecords';
+import { formatTicketNumber } from '../../../rules/tickets';
+import type { AuditedAsset, SubmittedAudit } from '../../../types/tasks';
+import { formatNumber } from '../../../utils/formatText';
+import {
+  AUDIT_RESULTS,
+  formatDuplicateWarning,
+  formatNameplate,
+} from '../auditResults';
+
+interface AuditProps {
+  audit: SubmittedAudit;
+}
+
+const RESULT_RANKS = { missing: 0, faulty: 1, verified: 2 };
+
+export function AuditReadings({
+  audit: { fuelLevelPct, hourMeter },
+}: AuditProps) {
+  if (fuelLevelPct === null || hourMeter === null) {
+    return null;
+  }
+  return (
+    <Card>
+      <Grid>
+        <LabeledValue
+          label="Tank level"
+          value={`${formatNumber(fuelLevelPct, 1)}%`}
+        />
+        <LabeledValue
+          label="Generator hour meter"
+          value={`${formatNumber(hourMeter, 1)} h`}
+        />
+      </Grid>
+    </Card>
+  );
+}
+
+function AuditedAssetRow({ check }: { check: AuditedAsset }) {
+  const navigation = useNavigation();
+  const asset = useRecord('asset', check.assetId);
+  const { label, tone } = AUDIT_RESULTS[check.result];
+  return (
+    <ListRow
+      title={check.type}
+      subtitle={formatNameplate(check)}
+      trailing={<Pill label={label} tone={tone} />}
+      onPress={
+        asset &&
+        (() => navigation.navigate('AssetDetail', { assetId: asset.id }))
+      }
+    >
+      {check.duplicateSiteCode !== null && (
+        <InlineStatus
+          tone="major"
+          icon={CopyIcon}
+          message={formatDuplicateWarning(check.duplicateSiteCode)}
+        />
+      )}
+    </ListRow>
+  );
+}
+
+export function AuditedAssets({ audit }: AuditProps) {
+  const navigation = useNavigation();
+  const ticket = useRecord('ticket', audit.missingAssetTicketId);
+  const checks = [...audit.assets].sort(
+    (left, right) => RESULT_RANKS[left.result] - RESULT_RANKS[right.result],
+  );
+  const verifiedCount = checks.filter(
+    ({ result }) => result === 'verified',
+  ).length;
+  if (checks.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader
+        title="Assets"
+        detail={`${verifiedCount} of ${checks.length} verified`}
+      />
+      {ticket && (
+        <Notice
+          tone="critical"
+          icon={Ticket}
+          message={`Ticket ${formatTicketNumber(ticket)} was raised for what is missing`}
+          onPress={() =>
+            navigation.navigate('TicketDetail', { ticketId: ticket.id })
+          }
+        />
+      )}
+      <RowGroup>
+        {checks.map(check => (
+          <AuditedAssetRow key={check.assetId} check={check} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
