@@ -6,7 +6,7 @@ import type {
   ScheduledTask,
 } from '../src/types/tasks';
 import { createId } from '../src/utils/ids';
-import { NOW_ISO, ORGANISATION, TECHNICIAN } from './factories';
+import { buildSite, NOW_ISO, ORGANISATION, TECHNICIAN } from './factories';
 
 export function buildChecklistItem(
   overrides: Partial<ChecklistItem> = {},
@@ -63,4 +63,29 @@ export function buildTask(
     ...overrides,
   };
   return { ...buildScheduledTask(plan, NOW_ISO), ...overrides };
+}
+
+/** A site with one task, and the records that seed them. */
+export function buildTaskScenario(
+  items: ChecklistItem[] = [buildChecklistItem()],
+  taskOverrides: Partial<ScheduledTask> = {},
+) {
+  const site = buildSite({
+    code: 'TWR-0142',
+    name: 'Ikeja North',
+    technicianId: TECHNICIAN.id,
+  });
+  const template = buildTemplate({ items });
+  const task = buildTask({
+    siteId: site.id,
+    templateId: template.id,
+    ...taskOverrides,
+  });
+  const records = {
+    site: [site],
+    checklistTemplate: [template],
+    checklistVersion: [buildCurrentVersion(template)],
+    scheduledTask: [task],
+  };
+  return { site, template, task, records };
 }
