@@ -1,0 +1,123 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState } from 'react';
+import { ConnectionNotice } from '../../../components/ConnectionNotice';
+import {
+  Button,
+  ButtonRow,
+  Sheet,
+  useConfirm,
+  useToast,
+} from '../../../components/ui';
+import { useApiAction } from '../../../hooks/useApi';
+import type { User } from '../../../types/records';
+import { IssuedCodeCard, type IssuedCodeCardProps } from './IssuedCodeCard';
+
+const CODE_ACTIONS = {
+  invitation: {
+    endpoint: '/users/{user_id}/invitation',
+    icon: MailPlus,
+    label: 'New invitation',
+  },
+  passwordReset: {
+    endpoint: '/users/{user_id}/password-reset',
+    icon: KeyRound,
+    label: 'Reset password',
+  },
+} as const;
+
+export function MemberAccessActions({ member }: { member: User }) {
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [codeCard, setCodeCard] = useState<IssuedCodeCardProps | null>(null);
+  const params = { path: { user_id: member.id } };
+  const purpose = member.isInvitationPending ? 'invitation' : 'passwordReset';
+  const { endpoint, icon, label } = CODE_ACTIONS[purpose];
+  const codeRequest = useApiAction(http => http.POST(endpoint, { params }));
+  const statusRequest = useApiAction((http, isActive: boolean) =>
+    http.POST(
+      isActive ? '/users/{user_id}/reactivate' : '/users/{user_id}/deactivate',
+      { params },
+    ),
+  );
+
+  async function issueCode(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Create a code for ${member.name}?`,
+      message:
+        'Whoever holds it can set their password. Earlier codes stop working.',
+      confirmLabel: 'Create code',
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    statusRequest.clearError();
+    const result = await codeRequest.run();
+    if (result.isSuccess) {
+      setCodeCard({ purpose, issuedCode: result.data, email: member.email });
+    }
+  }
+
+  async function setActive(isActive: boolean): Promise<void> {
+    codeRequest.clearError();
+    if ((await statusRequest.run(isActive)).isSuccess) {
+      showToast(isActive ? 'Member reactivated' : 'Member deactivated');
+    }
+  }
+
+  async function deactivateMember(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Deactivate ${member.name}?`,
+      message:
+        'They are signed out at once. Their sites, open tickets and tasks become unassigned.',
+      confirmLabel: 'Deactivate',
+      destructive: true,
+    });
+    if (isConfirmed) {
+      await setActive(false);
+    }
+  }
+
+  return (
+    <>
+      <ConnectionNotice
+        request={codeRequest.error ? codeRequest : statusRequest}
+      />
+      {member.active ? (
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon={icon}
+            label={label}
+            loading={codeRequest.isRunning}
+            onPress={issueCode}
+          />
+          <Button
+            variant="destructive"
+            icon={UserX}
+            label="Deactivate"
+            loading={statusRequest.isRunning}
+            onPress={deactivateMember}
+          />
+        </ButtonRow>
+      ) : (
+        <Button
+          icon={UserCheck}
+          label="Reactivate"
+          loading={statusRequest.isRunning}
+          onPress={() => setActive(true)}
+        />
+      )}
+      <Sheet
+        visible={codeCard !== null}
+        title={label}
+        subtitle={member.name}
+        onClose={() => setCodeCard(null)}
+      >
+        {codeCard && <IssuedCodeCard {...codeCard} />}
+      </Sheet>
+    </>
+  );
+}
