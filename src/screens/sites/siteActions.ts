@@ -4,6 +4,7 @@ import Fuel from 'lucide-react-native/icons/fuel';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { IconComponent } from '../../components/ui';
+import { hasTank } from '../../rules/tank';
 import type { Site } from '../../types/records';
 import type { SiteDetailTab } from '../../types/routes/sites';
 
@@ -62,9 +63,7 @@ export function listSiteActions(
     case 'assets':
       return isSupervisor ? [ADD_ASSET] : [];
     case 'fuel':
-      return site.tankCapacityL > 0
-        ? [ADD_READING, LOG_FUEL_FILL]
-        : [ADD_READING];
+      return hasTank(site) ? [ADD_READING, LOG_FUEL_FILL] : [ADD_READING];
     case 'tickets':
       return [RAISE_TICKET];
     case 'tasks':

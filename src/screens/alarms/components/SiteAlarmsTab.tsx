@@ -3,6 +3,7 @@ import { EmptyState, RowGroup } from '../../../components/ui';
 import { useRelatedRecords } from '../../../hooks/useRecords';
 import { compareAlarms, isAlarmOpen } from '../../../rules/alarms';
 import type { Site } from '../../../types/records';
+import { AlarmHistory } from './AlarmHistory';
 import { AlarmRow } from './AlarmRow';
 
 export function SiteAlarmsTab({ site }: { site: Site }) {
@@ -24,6 +25,7 @@ export function SiteAlarmsTab({ site }: { site: Site }) {
           ))}
         </RowGroup>
       )}
+      <AlarmHistory siteId={site.id} />
     </>
   );
 }

@@ -13,6 +13,7 @@ import {
 import { useNow } from '../../../hooks/useNow';
 import type { SiteSummary } from '../../../redux/sites/selectors';
 import { SEVERITIES } from '../../../rules/severity';
+import { SiteFuelSummary } from '../../fuel/components/SiteFuelSummary';
 import { formatLastData, HEALTH_TONES } from '../healthDisplay';
 
 export const SiteCard = memo(function SiteCardContent({
@@ -51,6 +52,9 @@ export const SiteCard = memo(function SiteCardContent({
       <RecordSyncStatus recordId={site.id} />
       <Divider />
       <Grid columns={3}>
+        <LabeledValue label="Fuel">
+          <SiteFuelSummary siteId={site.id} />
+        </LabeledValue>
         <LabeledValue
           label="Last data"
           value={formatLastData(site, nowMs)}

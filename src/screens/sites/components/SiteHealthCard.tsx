@@ -9,7 +9,7 @@ import {
   Row,
   Text,
 } from '../../../components/ui';
-import { useOpenDirections } from '../../../components/useOpenDirections';
+import { useDirections } from '../../../components/useDirections';
 import { useNow } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
 import type { SiteSummary } from '../../../redux/sites/selectors';
@@ -25,7 +25,7 @@ export function SiteHealthCard({ summary }: { summary: SiteSummary }) {
   const { site, health, hasNoData } = summary;
   const nowMs = useNow();
   const technician = useRecord('user', site.technicianId);
-  const openDirections = useOpenDirections();
+  const openDirections = useDirections(site);
 
   return (
     <Card gap="sm">
@@ -60,7 +60,7 @@ export function SiteHealthCard({ summary }: { summary: SiteSummary }) {
           variant="link"
           icon={Navigation}
           label="Directions"
-          onPress={() => openDirections(site)}
+          onPress={openDirections}
         />
       </Row>
     </Card>

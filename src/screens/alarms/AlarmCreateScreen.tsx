@@ -1,0 +1,135 @@
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import {
+  FormChoice,
+  FormSheetSelect,
+  FormText,
+} from '../../components/form/FormFields';
+import { FormPage } from '../../components/form/FormPage';
+import { FormSiteSelect } from '../../components/form/FormSiteSelect';
+import { SEVERITY_OPTIONS } from '../../components/SeverityPill';
+import { Card, useToast } from '../../components/ui';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { useRelatedRecords } from '../../hooks/useRecords';
+import { isAlarmOpen } from '../../rules/alarms';
+import {
+  choiceField,
+  nameField,
+  optionalNameField,
+} from '../../rules/formFields';
+import type { MutationInput } from '../../types/mutations';
+import type { Severity } from '../../types/records';
+import type { ScreenProps } from '../../types/routes';
+import { compareIgnoringCase } from '../../utils/arrays';
+import { formatAssetLabel } from '../../utils/formatAsset';
+
+const alarmSchema = z.object({
+  siteId: choiceField('Choose a site'),
+  severity: choiceField<Severity>('Choose a severity'),
+  message: nameField('Say what is wrong'),
+  assetId: z.string().nullable(),
+  code: optionalNameField(),
+});
+
+export function AlarmCreateScreen({
+  route,
+  navigation,
+}: ScreenProps<'AlarmCreate'>) {
+  const showToast = useToast();
+  const form = useDraftForm({
+    formKey: `alarm-create:${route.params.siteId ?? ''}`,
+    title: 'New alarm',
+    route,
+    schema: alarmSchema,
+    defaultValues: {
+      siteId: route.params.siteId ?? null,
+      severity: null,
+      message: '',
+      assetId: null,
+      code: '',
+    },
+  });
+  const { control } = form;
+  const siteId = useWatch({ control, name: 'siteId' });
+  const siteAlarms = useRelatedRecords('alarm', 'siteId', siteId);
+  const assets = useRelatedRecords('asset', 'siteId', siteId);
+  const assetOptions = useMemo(
+    () =>
+      assets
+        .filter(asset => asset.status !== 'removed')
+        .map(asset => ({ value: asset.id, label: formatAssetLabel(asset) }))
+        .sort((left, right) => compareIgnoringCase(left.label, right.label)),
+    [assets],
+  );
+
+  function raiseAlarm(): Promise<void> {
+    let alarmId = form.recordId;
+
+    function buildMutation(
+      values: z.output<typeof alarmSchema>,
+    ): MutationInput {
+      const code = values.code || values.message;
+      // The chosen asset may belong to a site that was chosen earlier.
+      const assetId =
+        assets.find(({ id }) => id === values.assetId)?.id ?? null;
+      // The server merges a repeat into the open alarm, so that is the one to show.
+      const repeatedAlarm = siteAlarms.find(
+        alarm =>
+          isAlarmOpen(alarm) &&
+          alarm.code === code &&
+          alarm.assetId === assetId,
+      );
+      alarmId = repeatedAlarm?.id ?? form.recordId;
+      return {
+        type: 'alarm.create',
+        payload: { ...values, id: form.recordId, code, assetId },
+      };
+    }
+
+    return form.submit(buildMutation, () => {
+      showToast('Alarm raised');
+      navigation.replace('AlarmDetail', { alarmId });
+    });
+  }
+
+  return (
+    <FormPage
+      form={form}
+      title="New alarm"
+      submitLabel="Raise alarm"
+      onSubmit={raiseAlarm}
+    >
+      <Card>
+        <FormSiteSelect control={control} name="siteId" />
+        <FormText control={control} name="message" label="What is wrong?" />
+        <FormChoice
+          control={control}
+          name="severity"
+          label="Severity"
+          options={SEVERITY_OPTIONS}
+        />
+      </Card>
+      <Card>
+        {assetOptions.length > 0 && (
+          <FormSheetSelect
+            control={control}
+            name="assetId"
+            label="Asset (optional)"
+            options={assetOptions}
+            placeholder="The whole site"
+            clearLabel="The whole site"
+          />
+        )}
+        <FormText
+          control={control}
+          name="code"
+          label="Alarm code (optional)"
+          hint="If the equipment shows one, such as DG_FAIL."
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Card>
+    </FormPage>
+  );
+}

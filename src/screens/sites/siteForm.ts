@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import {
+  choiceField,
+  codeField,
+  nameField,
+  numberField,
+  optionalNumberField,
+} from '../../rules/formFields';
+import type { Site } from '../../types/records';
+
+const MAX_TANK_CAPACITY_L = 1_000_000;
+const MAX_BURN_RATE_LPH = 1_000;
+
+/** Null is a coordinate that the user has not typed and the device has not supplied. */
+function createCoordinateField(
+  requiredMessage: string,
+  limit: number,
+): z.ZodType<number, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform(text => text ?? '')
+    .pipe(numberField({ requiredMessage, min: -limit, max: limit }));
+}
+
+export const siteSchema = z
+  .object({
+    code: codeField('Enter the site code'),
+    name: nameField('Enter the site name'),
+    regionId: choiceField('Choose a region'),
+    technicianId: z.string().nullable(),
+    lat: createCoordinateField('Enter the latitude', 90),
+    lng: createCoordinateField('Enter the longitude', 180),
+    tankCapacityL: optionalNumberField({
+      min: 0,
+      max: MAX_TANK_CAPACITY_L,
+    }).transform(litres => litres ?? 0),
+    burnRateLph: optionalNumberField({ max: MAX_BURN_RATE_LPH }).refine(
+      rate => rate === null || rate > 0,
+      'Enter more than 0, or leave it empty',
+    ),
+  })
+  .refine(({ lat, lng }) => lat !== 0 || lng !== 0, {
+    path: ['lat'],
+    message: "0, 0 is not a site's position",
+  });
+
+export type SiteFormInput = z.input<typeof siteSchema>;
+export type SiteFormOutput = z.output<typeof siteSchema>;
+
+export function getSiteFormDefaults(
+  site: Site | undefined,
+  defaultRegionId: string | null,
+): SiteFormInput {
+  return {
+    code: site?.code ?? '',
+    name: site?.name ?? '',
+    regionId: site?.regionId ?? defaultRegionId,
+    technicianId: site?.technicianId ?? null,
+    lat: site?.lat.toString() ?? null,
+    lng: site?.lng.toString() ?? null,
+    tankCapacityL: site?.tankCapacityL ? site.tankCapacityL.toString() : '',
+    burnRateLph: site?.burnRateLph?.toString() ?? '',
+  };
+}
