@@ -5,10 +5,9 @@ import type {
   TicketStatus,
   User,
 } from '../types/records';
+import type { TicketView } from '../types/routes/tickets';
 import { compareTimestamps } from '../utils/arrays';
 import { HOUR_MS } from '../utils/durations';
-
-export type TicketView = 'open' | 'mine' | 'closed';
 
 /** The `number` of a ticket that the server has not numbered yet. */
 export const UNASSIGNED_TICKET_NUMBER = 0;
@@ -81,4 +80,13 @@ export function compareTickets(left: Ticket, right: Ticket): number {
     getSortRank(left) - getSortRank(right) ||
     compareTimestamps(left.dueAt, right.dueAt)
   );
+}
+
+/** "Ticket #12", or "New ticket" until the server has numbered it. */
+export function formatTicketHeading({
+  number,
+}: Pick<Ticket, 'number'>): string {
+  return number === UNASSIGNED_TICKET_NUMBER
+    ? 'New ticket'
+    : `Ticket #${number}`;
 }

@@ -18,7 +18,7 @@ import {
 } from '../ui';
 import { PhotoStrip, useOpenPhotoViewer } from './PhotoStrip';
 
-interface PhotoFieldProps extends Omit<FieldProps, 'children'> {
+export interface PhotoFieldProps extends Omit<FieldProps, 'children'> {
   captureOptions: PhotoCaptureOptions;
   value: readonly string[];
   onChange(photoIds: string[]): void;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { usePhoto } from '../../hooks/usePhoto';
+import type { Photo } from '../../types/records';
 import { PhotoThumbnail, Row } from '../ui';
 
 interface StoredPhotoProps {
@@ -23,13 +24,20 @@ export function StoredPhoto({ photoId, label, onPress }: StoredPhotoProps) {
 
 interface PhotoStripProps {
   photoIds: readonly string[];
+  /** The records of photos that have left the replica. */
+  archivedPhotos?: Photo[];
   /** Replaces opening the viewer. */
   onSelect?(index: number): void;
   children?: ReactNode;
 }
 
-export function PhotoStrip({ photoIds, onSelect, children }: PhotoStripProps) {
-  const openViewer = useOpenPhotoViewer(photoIds);
+export function PhotoStrip({
+  photoIds,
+  archivedPhotos,
+  onSelect,
+  children,
+}: PhotoStripProps) {
+  const openViewer = useOpenPhotoViewer(photoIds, archivedPhotos);
   return (
     <Row wrap>
       {photoIds.map((photoId, index) => (
@@ -47,11 +55,13 @@ export function PhotoStrip({ photoIds, onSelect, children }: PhotoStripProps) {
 
 export function useOpenPhotoViewer(
   photoIds: readonly string[],
+  archivedPhotos?: Photo[],
 ): (initialIndex: number) => void {
   const navigation = useNavigation();
   return initialIndex =>
     navigation.navigate('PhotoViewer', {
       photoIds: [...photoIds],
       initialIndex,
+      archivedPhotos,
     });
 }

@@ -4,10 +4,14 @@ import {
   getDefaultTicketView,
   isOwnTicket,
   isTicketOpen,
-  type TicketView,
 } from '../../rules/tickets';
+import { checkTransition, getTicketFacts } from '../../rules/ticketTransitions';
 import type { Ticket } from '../../types/records';
-import { createSortedSelector } from '../replica/selectors';
+import type { TicketView } from '../../types/routes/tickets';
+import {
+  createSortedSelector,
+  selectRelatedRecords,
+} from '../replica/selectors';
 import type { RootState } from '../rootReducer';
 import { selectCurrentUser } from '../session/selectors';
 
@@ -31,4 +35,25 @@ export const selectTicketViews = createSelector(
 export function selectViewerTickets(state: RootState): readonly Ticket[] {
   const role = selectCurrentUser(state)?.role ?? 'technician';
   return selectTicketViews(state)[getDefaultTicketView(role)];
+}
+
+/** Those of `tickets` whose alarm has cleared and that the viewer may cancel. */
+export function selectCancellableClearedTickets(
+  state: RootState,
+  tickets: readonly Ticket[],
+): Ticket[] {
+  const user = selectCurrentUser(state);
+  return tickets.filter(ticket => {
+    if (!user || ticket.alarmClearedAt === null) {
+      return false;
+    }
+    const updates = selectRelatedRecords(
+      state,
+      'ticketUpdate',
+      'ticketId',
+      ticket.id,
+    );
+    const facts = getTicketFacts(ticket, updates, 0, user);
+    return checkTransition('cancel', facts) === null;
+  });
 }

@@ -1,4 +1,7 @@
 import type { ScreenTable } from '../../types/routes';
 import type { PhotoRoutes } from '../../types/routes/photos';
+import { PhotoViewerScreen } from './PhotoViewerScreen';
 
-export const photoScreens = {} as ScreenTable<PhotoRoutes>;
+export const photoScreens: ScreenTable<PhotoRoutes> = {
+  PhotoViewer: PhotoViewerScreen,
+};

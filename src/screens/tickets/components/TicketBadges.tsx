@@ -1,5 +1,5 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { Pill } from '../../../components/ui';
+import { Pill, Row } from '../../../components/ui';
 import { isTicketOpen, TICKET_STATUS_LABELS } from '../../../rules/tickets';
 import type { Tone } from '../../../theme';
 import type { Ticket, TicketStatus } from '../../../types/records';
@@ -26,5 +26,9 @@ export function AlarmClearedBadge({ ticket }: { ticket: Ticket }) {
   if (ticket.alarmClearedAt === null || !isTicketOpen(ticket)) {
     return null;
   }
-  return <Pill tone="success" icon={BellOff} label="Alarm cleared" />;
+  return (
+    <Row>
+      <Pill tone="success" icon={BellOff} label="Alarm cleared" />
+    </Row>
+  );
 }

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { Avatar, LabeledValue, Row, Text } from '../../../components/ui';
+import { useRecord } from '../../../hooks/useRecords';
+import { formatShortName } from '../../../utils/formatText';
+import { UNKNOWN_USER_NAME } from '../timeline';
+
+interface AssigneeValueProps {
+  assigneeId: string | null;
+  abbreviated?: boolean;
+}
+
+export function AssigneeValue({ assigneeId, abbreviated }: AssigneeValueProps) {
+  const assignee = useRecord('user', assigneeId);
+  if (assignee === undefined) {
+    const value = assigneeId === null ? 'Nobody' : UNKNOWN_USER_NAME;
+    return <LabeledValue label="Assigned to" value={value} color="secondary" />;
+  }
+  return (
+    <LabeledValue label="Assigned to">
+      <Row gap="xs" style={styles.assignee}>
+        <Avatar size="small" name={assignee.name} />
+        <Text numberOfLines={2}>
+          {abbreviated ? formatShortName(assignee.name) : assignee.name}
+        </Text>
+      </Row>
+    </LabeledValue>
+  );
+}
+
+const styles = StyleSheet.create({
+  assignee: { maxWidth: '100%' },
+});
