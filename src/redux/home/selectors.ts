@@ -1,21 +1,51 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { countBySeverity } from '../../rules/severity';
-import { selectSiteSummaries } from '../sites/selectors';
+import { buildAgenda } from '../../rules/agenda';
+import { isTicketOverdue } from '../../rules/tickets';
+import type { TicketStatus } from '../../types/records';
+import { selectRecords } from '../replica/selectors';
+import type { RootState } from '../rootReducer';
+import { selectSites } from '../sites/selectors';
+import { selectNow } from '../syncStatus/selectors';
+import { selectActiveTemplates, selectTaskViews } from '../tasks/selectors';
+import { selectViewerTickets } from '../tickets/selectors';
+
+export type SetupStepName = 'site' | 'technician' | 'checklist' | 'monitoring';
 
 const KEEP_LAST_RESULT = { memoize: lruMemoize };
 
-export const selectOpenAlarmCounts = createSelector(
-  [selectSiteSummaries],
-  summaries => countBySeverity(summaries.flatMap(site => site.openAlarms)),
+export const selectTicketCounts = createSelector(
+  [selectViewerTickets, selectNow],
+  (tickets, nowMs) => {
+    const countsByStatus: Partial<Record<TicketStatus, number>> = {};
+    let overdueCount = 0;
+    for (const ticket of tickets) {
+      countsByStatus[ticket.status] = (countsByStatus[ticket.status] ?? 0) + 1;
+      overdueCount += isTicketOverdue(ticket, nowMs) ? 1 : 0;
+    }
+    return { countsByStatus, overdueCount };
+  },
   KEEP_LAST_RESULT,
 );
 
-/** The sites whose health is below 60, lowest first. */
-export const selectPoorHealthSites = createSelector(
-  [selectSiteSummaries],
-  summaries =>
-    summaries
-      .filter(({ health }) => health.band === 'poor')
-      .sort((left, right) => left.health.score - right.health.score),
+export const selectAgenda = createSelector(
+  [selectViewerTickets, selectTaskViews, selectNow],
+  buildAgenda,
+  KEEP_LAST_RESULT,
+);
+
+/** True for each set-up step that is complete. */
+export const selectSetupProgress = createSelector(
+  [
+    selectSites,
+    (state: RootState) => selectRecords(state, 'user'),
+    selectActiveTemplates,
+  ],
+  (sites, users, templates): Record<SetupStepName, boolean> => ({
+    site: sites.length > 0,
+    technician: users.some(user => user.role === 'technician'),
+    checklist: templates.length > 0,
+    // API keys are not in the replica, and a key alone does not prove that data arrives.
+    monitoring: sites.some(site => site.lastDataAt !== null),
+  }),
   KEEP_LAST_RESULT,
 );

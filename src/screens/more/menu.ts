@@ -19,7 +19,7 @@ import {
   selectRefuelSoon,
   selectValidationQueue,
 } from '../../redux/fuel/selectors';
-import { selectOpenAlarmCounts } from '../../redux/home/selectors';
+import { selectOpenAlarmCounts } from '../../redux/alarms/selectors';
 import { selectUnreadCount } from '../../redux/notifications/selectors';
 import { selectQueueCounts } from '../../redux/outbox/selectors';
 import type { RootState } from '../../redux/rootReducer';

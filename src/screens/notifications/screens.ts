@@ -1,4 +1,7 @@
 import type { ScreenTable } from '../../types/routes';
 import type { NotificationRoutes } from '../../types/routes/notifications';
+import { NotificationListScreen } from './NotificationListScreen';
 
-export const notificationScreens = {} as ScreenTable<NotificationRoutes>;
+export const notificationScreens: ScreenTable<NotificationRoutes> = {
+  Notifications: NotificationListScreen,
+};
