@@ -4,7 +4,7 @@ import { formatItemRange, formatItemValue } from '../../utils/formatTask';
 
 /** "Yes", "75 V" or the typed text; empty without a value. */
 export function formatAnswer(
-  item: ChecklistItem,
+  item: Pick<ChecklistItem, 'unit'>,
   { value }: ChecklistAnswerInput,
 ): string {
   if (typeof value === 'boolean') {

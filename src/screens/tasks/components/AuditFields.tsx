@@ -14,6 +14,7 @@ import type { DraftForm } from '../../../hooks/useDraftForm';
 import { useRecord } from '../../../hooks/useRecords';
 import { useLocalSerialMatches } from '../../../hooks/useSerialMatches';
 import type { Site } from '../../../types/records';
+import { formatAssetLabel } from '../../../utils/formatAsset';
 import { formatCount, formatLitres } from '../../../utils/formatText';
 import {
   AUDIT_RESULTS,
@@ -52,7 +53,7 @@ function AssetCheckCard({
         <Text variant="label">{formatNameplate(asset)}</Text>
       </Column>
       <ChoiceField
-        label={`${asset.type} ${asset.serial}`.trim()}
+        label={formatAssetLabel(asset)}
         labelVariant="hidden"
         options={RESULT_OPTIONS}
         value={field.value ?? null}
