@@ -10,17 +10,10 @@ import {
   Text,
 } from '../../components/ui';
 import { useCurrentUser, useOrganisation } from '../../hooks/useSession';
-import type { User } from '../../types/records';
+import { getRoleLabel } from '../../rules/team';
 import type { TabScreenProps } from '../../types/routes';
 import { MenuRow } from './components/MenuRow';
 import { listMenuSections } from './menu';
-
-function formatRole({ role, isAdmin }: User): string {
-  if (isAdmin) {
-    return 'Administrator';
-  }
-  return role === 'supervisor' ? 'Supervisor' : 'Technician';
-}
 
 export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
   const user = useCurrentUser();
@@ -35,7 +28,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
           compact
           chevron
           title={user.name}
-          subtitle={[formatRole(user), organisation?.name]
+          subtitle={[getRoleLabel(user), organisation?.name]
             .filter(Boolean)
             .join(' · ')}
           leading={<Avatar name={user.name} size="large" />}

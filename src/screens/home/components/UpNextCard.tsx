@@ -10,7 +10,7 @@ import {
   Row,
   Text,
 } from '../../../components/ui';
-import { useOpenDirections } from '../../../components/useOpenDirections';
+import { useDirections } from '../../../components/useDirections';
 import type { FieldLocation } from '../../../hooks/useFieldLocation';
 import { useRecord } from '../../../hooks/useRecords';
 import { formatSiteLabel } from '../../../utils/formatSite';
@@ -43,7 +43,7 @@ export function UpNextCard({
 }: UpNextCardProps) {
   const site = useRecord('site', siteId);
   const distanceM = useDistanceToSite(site);
-  const openDirections = useOpenDirections();
+  const openDirections = useDirections(site);
   const distanceText =
     distanceM === null ? '' : ` · ${formatDistance(distanceM)} away`;
 
@@ -67,7 +67,7 @@ export function UpNextCard({
                 variant="heroSecondary"
                 icon={Navigation}
                 label="Directions"
-                onPress={() => openDirections(site)}
+                onPress={openDirections}
               />
             )}
           </ButtonRow>
