@@ -40,11 +40,12 @@ class RecordSource:
             *(getattr(self.table, name) for name in names),
         ]
 
-    def build_record(self, row: Row[Any]) -> ErpRecord:
+    def build_record(self, row: Row[*tuple[Any, ...]]) -> ErpRecord:
         """`row` has the columns of `list_columns`, and `version`."""
         values = row._asdict()
         data = self.data_model.model_validate(values) if row.state == "current" else None
-        return ErpRecord(
+        # Validating `data` again would try it against each member of the union.
+        return ErpRecord.model_construct(
             entity=self.entity, id=row.id, version=row.version, state=row.state, data=data
         )
 

@@ -143,7 +143,7 @@ class AssetImport:
             "created_at": self.context.now,
             **values,
         }
-        validate_values(AssetCreatePayload, values)
+        validate_values(AssetCreatePayload, values, FIELD_LABELS)
         duplicate_site_code = self._warn_of_duplicate(row, site, batch)
         self.outcomes.created.append(ImportedRow(row.row_number, describe_asset(row, site)))
         if not self.options.dry_run:
@@ -173,7 +173,7 @@ class AssetImport:
         if not changed_values:
             self.outcomes.unchanged_count += 1
             return
-        validate_values(AssetUpdatePayload, {"id": asset.id, **changed_values})
+        validate_values(AssetUpdatePayload, {"id": asset.id, **changed_values}, FIELD_LABELS)
         changes = describe_changes(changed_values, FIELD_LABELS)
         description = f"{describe_asset(row, site)}: {changes}"
         self.outcomes.updated.append(ImportedRow(row.row_number, description))

@@ -5,8 +5,8 @@ from dataclasses import dataclass, field
 from typing import Any
 
 from pydantic import BaseModel, ValidationError
+from pydantic.alias_generators import to_snake
 
-from mastline.core.errors import convert_validation_errors
 from mastline.imports.reading.errors import InvalidValueError
 from mastline.imports.reading.tables import RowMessage
 from mastline.imports.schemas import ImportedRow
@@ -23,13 +23,18 @@ class Outcomes:
     unchanged_count: int = 0
 
 
-def validate_values(payload_model: type[BaseModel], values: Values) -> None:
+def validate_values(
+    payload_model: type[BaseModel], values: Values, labels: Mapping[str, str]
+) -> None:
     """Apply the limits of the mutation that the phone would send for this row."""
     try:
         payload_model.model_validate(values)
     except ValidationError as error:
-        message = convert_validation_errors(error.errors()).body.message
-        raise InvalidValueError(f"{message}.") from None
+        detail = error.errors()[0]
+        field_name = to_snake(str(detail["loc"][0]))
+        label = labels.get(field_name, field_name).capitalize()
+        # Pydantic's messages start with "Input" or "String".
+        raise InvalidValueError(f"{label} {detail['msg'].partition(' ')[2]}.") from None
 
 
 def drop_missing_values(values: Values) -> Values:

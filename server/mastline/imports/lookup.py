@@ -30,7 +30,7 @@ def list_active_technicians(session: Session, org_id: UUID) -> Sequence[User]:
 def load_sites_by_code(
     context: UserWriteContext, codes: Collection[str], *, should_lock: bool
 ) -> tuple[dict[str, Site], set[UUID]]:
-    """Return unarchived sites by `build_code_key(code)`, and the ids of those in the actor's scope."""
+    """Return unarchived sites by `build_code_key(code)`, and the ids of those in scope."""
     # One index probe per code. With `code_key = ANY(...)`, the planner scans all of the
     # organisation's sites for each batch while its statistics lag behind the import.
     code_key = func.unnest(

@@ -73,7 +73,7 @@ class SiteImport:
                     new_sites.append(self._plan_creation(row, values, code_key))
                 elif site.id not in accessible_ids:
                     raise InvalidValueError(
-                        f"Site code {quote_value(row.code)} is in use in a region that is not yours."
+                        f"Site code {quote_value(row.code)} is in use outside your regions."
                     )
                 elif changed_values := self._plan_update(row, values, site):
                     changes.append((site, changed_values))
@@ -144,7 +144,7 @@ class SiteImport:
         }
         if site["region_id"] is None:
             raise InvalidValueError("Region is missing. Choose a default region.")
-        validate_values(SiteCreatePayload, site)
+        validate_values(SiteCreatePayload, site, FIELD_LABELS)
         name = f" · {row.name}" if row.name else ""
         description = f"{row.code}{name} at {row.lat:.5f}, {row.lng:.5f}"
         self.outcomes.created.append(ImportedRow(row.row_number, description))
@@ -153,7 +153,7 @@ class SiteImport:
     def _plan_update(self, row: SiteRow, values: Values, site: Site) -> Values:
         changed_values = find_changed_values(values, site)
         if changed_values:
-            validate_values(SiteUpdatePayload, {"id": site.id, **changed_values})
+            validate_values(SiteUpdatePayload, {"id": site.id, **changed_values}, FIELD_LABELS)
             description = f"{site.code}: {describe_changes(changed_values, FIELD_LABELS)}"
             self.outcomes.updated.append(ImportedRow(row.row_number, description))
         else:

@@ -171,6 +171,11 @@ def test_file_over_the_size_limit_is_refused():
         read_sites(b"x" * (20 * 1024 * 1024 + 1))
 
 
+def test_line_over_the_length_limit_is_refused():
+    with pytest.raises(FileTooLargeError, match="longer than 1 MB"):
+        read_sites(b"a," * 600_000)
+
+
 def test_file_over_the_row_limit_is_refused():
     with pytest.raises(FileTooLargeError, match="100,000 rows"):
         read_sites(build_csv("code,lat,lng", *["A,1,2"] * 100_001))

@@ -44,7 +44,7 @@ CODE = ImportField(
 NAME = ImportField(
     "name",
     "Name",
-    "site name, tower name, station name, name, nom du site, nom, nombre, nome, nazwa stacji, nazwa",
+    "site name, tower name, station name, name, nom du site, nom, nombre, nome, nazwa",
 )
 LAT = ImportField(
     "lat",

@@ -21,6 +21,7 @@ from mastline.imports.reading.errors import FileTooLargeError, UnreadableFileErr
 Encoding = Literal["utf_8", "cp1252", "cp1250", "cp1251"]
 
 MAX_COLUMN_COUNT = 200
+MAX_LINE_BYTES = MEGABYTE
 MAX_SHEET_COUNT = 50
 EXCEL_ROW_COUNT = 1_048_576
 DELIMITERS = ",;\t|"
@@ -61,6 +62,8 @@ def list_row_sources(content: bytes, encoding: Encoding | None) -> list[RowSourc
     if match is None:
         raise UnreadableFileError(UNKNOWN_FORMAT_MESSAGE)
     utf8_content = match.output()
+    if any(len(line[0]) > MAX_LINE_BYTES for line in re.finditer(rb"[^\r\n]+", utf8_content)):
+        raise FileTooLargeError("A line of the file is longer than 1 MB. Check that it is a table.")
     return [RowSource(partial(_iterate_csv, utf8_content, delimiter)) for delimiter in DELIMITERS]
 
 

@@ -175,7 +175,7 @@ def read_raw_rows(table: Table) -> list[RawRow]:
             continue
         if len(rows) == MAX_IMPORT_ROW_COUNT:
             raise FileTooLargeError(
-                f"The file has more than {MAX_IMPORT_ROW_COUNT:,} rows. Split it and import each part."
+                f"The file has more than {MAX_IMPORT_ROW_COUNT:,} rows. Split it into parts."
             )
         values = {
             name: value

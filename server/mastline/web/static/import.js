@@ -1,6 +1,7 @@
 // Submits the import form in place. The chosen file stays in its input between the preview and
 // the import, so the server stores no upload.
 const form = document.getElementById('import-form');
+const fileInput = form.elements.file;
 const failureBanner = document.getElementById('import-failure');
 const progress = document.getElementById('import-progress');
 
@@ -20,8 +21,13 @@ async function submitForm(submitter) {
       window.location.assign(response.url);
       return;
     }
-    const page = new DOMParser().parseFromString(await response.text(), 'text/html');
-    getResultSection().replaceChildren(...page.getElementById('import-result').childNodes);
+    const page = new DOMParser().parseFromString(
+      await response.text(),
+      'text/html',
+    );
+    getResultSection().replaceChildren(
+      ...page.getElementById('import-result').childNodes,
+    );
   } catch {
     failureBanner.hidden = false;
   } finally {
@@ -37,15 +43,21 @@ form.addEventListener('submit', async event => {
   getResultSection().focus();
 });
 
+// Choosing the same file again fires no change event, although its content may have been corrected.
+fileInput.addEventListener('click', () => {
+  fileInput.value = '';
+});
+
 // Any change refreshes the preview, so the import button never acts on choices that were not shown.
 form.addEventListener('change', async event => {
-  const fileInput = form.elements.file;
   if (event.target === fileInput) {
     getResultSection().replaceChildren();
   }
   const [file] = fileInput.files;
   const isTooLarge = file?.size > Number(fileInput.dataset.maxBytes);
-  fileInput.setCustomValidity(isTooLarge ? fileInput.dataset.tooLargeMessage : '');
+  fileInput.setCustomValidity(
+    isTooLarge ? fileInput.dataset.tooLargeMessage : '',
+  );
   if (file && fileInput.reportValidity()) {
     await submitForm();
     document.getElementById(event.target.id)?.focus();
