@@ -6,7 +6,7 @@ export interface ListFilterOptions<T, F extends object> {
   items: readonly T[];
   /** The filter values that exclude nothing. */
   emptyFilters: F;
-  /** Applied at first and whenever they change, e.g. from route params. Other keys are ignored. */
+  /** Route params, applied again on each navigation (a new object). Other keys are ignored. */
   initialFilters?: Partial<NoInfer<F>>;
   /** From `createSearch`. */
   search?(items: readonly T[], query: string): readonly T[];
@@ -39,10 +39,10 @@ export function useListFilter<T, F extends object>({
   };
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(startFilters);
-  const [appliedStartFilters, setAppliedStartFilters] = useState(startFilters);
+  const [appliedFilters, setAppliedFilters] = useState(initialFilters);
 
-  if (!isDeepEqual(startFilters, appliedStartFilters)) {
-    setAppliedStartFilters(startFilters);
+  if (initialFilters !== appliedFilters) {
+    setAppliedFilters(initialFilters);
     setFilters(startFilters);
     setQuery('');
   }

@@ -10,7 +10,7 @@ import { useStableCallback } from './useStableCallback';
 export interface PhotoCaptureOptions {
   /** From `useDraftForm`. Its draft keeps the photos until it is submitted or discarded. */
   form: { draftId: string; saveDraft(): Promise<void> };
-  location: FieldLocation;
+  location: Pick<FieldLocation, 'requirePosition'>;
   ownerType: PhotoOwnerType;
   ownerId: string;
   uploadsImmediately?: boolean;

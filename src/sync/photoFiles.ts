@@ -1,4 +1,3 @@
-import { selectRecord } from '../redux/replica/selectors';
 import { selectValidToken } from '../redux/session/selectors';
 import type { WorkspaceContext } from './context';
 
@@ -19,7 +18,7 @@ export class PhotoFiles {
     return `${this.context.scopeId}/captured/${photoId}`;
   }
 
-  /** Returns null if the photo is neither here nor on the server. Rejects if its download fails. */
+  /** Returns null while the session is expired. Rejects if the photo's download fails. */
   async getUri(photoId: string): Promise<string | null> {
     const { fileStore } = this.context.services;
     const downloadedPath = this.getDownloadedPath(photoId);
@@ -57,11 +56,11 @@ export class PhotoFiles {
 
   private async download(photoId: string): Promise<void> {
     const { getState, serverUrl, services } = this.context;
-    const photo = selectRecord(getState(), 'photo', photoId);
     const token = selectValidToken(getState());
-    if (photo !== undefined && token !== null) {
+    if (token !== null) {
       await services.fileStore.downloadFile(
-        serverUrl + photo.url,
+        // Built from the id, because a photo of older history has no record in the replica.
+        `${serverUrl}/photos/${photoId}`,
         { Authorization: `Bearer ${token}` },
         this.getDownloadedPath(photoId),
       );

@@ -1,5 +1,5 @@
 import { createApiClient, type ApiClient } from '../api/client';
-import { isApiError, type ApiError } from '../api/errors';
+import { isApiError, ApiError } from '../api/errors';
 import { workspaceSwitched } from '../redux/actions';
 import { preferencesChanged } from '../redux/preferences/slice';
 import { selectServerUrl, selectValidToken } from '../redux/session/selectors';
@@ -103,7 +103,10 @@ export class SessionManager {
       .request(http => http.POST('/auth/login', { body }))
       .catch((error: ApiError) => {
         throw isApiError(error, 'unreachable')
-          ? new UserFacingError('Connect once to sign in', error.message)
+          ? new ApiError('unreachable', error.message, {
+              code: 'unreachable',
+              message: 'Connect once to sign in',
+            })
           : error;
       });
     await this.startSession(login);
