@@ -6,7 +6,11 @@ import type { User } from '../../../types/records';
 import { useRegionNames } from '../useRegions';
 import { MemberStatusPill } from './MemberStatusPill';
 
-export const MemberRow = memo(function MemberRow({ member }: { member: User }) {
+export const MemberRow = memo(function MemberRowContent({
+  member,
+}: {
+  member: User;
+}) {
   const navigation = useNavigation();
   const regionNames = useRegionNames(member);
   const status = getMemberStatus(member);
