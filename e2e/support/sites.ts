@@ -21,3 +21,17 @@ export async function openSite(
     await page.getByRole('tab', { name: tabName }).click();
   }
 }
+
+/** Adds a site at the phone's position, starting from an empty site list. */
+export async function addFirstSite(
+  page: Page,
+  code: string,
+  name: string,
+): Promise<void> {
+  await openSiteList(page);
+  await page.getByRole('button', { name: 'Add site' }).click();
+  await page.getByLabel('Site code', { exact: true }).fill(code);
+  await page.getByLabel('Name', { exact: true }).fill(name);
+  await page.getByRole('button', { name: 'Save site' }).click();
+  await getSiteCard(page, code).waitFor();
+}

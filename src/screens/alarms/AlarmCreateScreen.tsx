@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import {
@@ -10,6 +9,7 @@ import { FormPage } from '../../components/form/FormPage';
 import { FormSiteSelect } from '../../components/form/FormSiteSelect';
 import { SEVERITY_OPTIONS } from '../../components/SeverityPill';
 import { Card, useToast } from '../../components/ui';
+import { useAssetOptions } from '../../hooks/useAssetOptions';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useRelatedRecords } from '../../hooks/useRecords';
 import { isAlarmOpen } from '../../rules/alarms';
@@ -21,8 +21,6 @@ import {
 import type { MutationInput } from '../../types/mutations';
 import type { Severity } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
-import { compareIgnoringCase } from '../../utils/arrays';
-import { formatAssetLabel } from '../../utils/formatAsset';
 
 const alarmSchema = z.object({
   siteId: choiceField('Choose a site'),
@@ -53,15 +51,7 @@ export function AlarmCreateScreen({
   const { control } = form;
   const siteId = useWatch({ control, name: 'siteId' });
   const siteAlarms = useRelatedRecords('alarm', 'siteId', siteId);
-  const assets = useRelatedRecords('asset', 'siteId', siteId);
-  const assetOptions = useMemo(
-    () =>
-      assets
-        .filter(asset => asset.status !== 'removed')
-        .map(asset => ({ value: asset.id, label: formatAssetLabel(asset) }))
-        .sort((left, right) => compareIgnoringCase(left.label, right.label)),
-    [assets],
-  );
+  const assetOptions = useAssetOptions(siteId);
 
   function raiseAlarm(): Promise<void> {
     let alarmId = form.recordId;
@@ -72,7 +62,8 @@ export function AlarmCreateScreen({
       const code = values.code || values.message;
       // The chosen asset may belong to a site that was chosen earlier.
       const assetId =
-        assets.find(({ id }) => id === values.assetId)?.id ?? null;
+        assetOptions.find(({ value }) => value === values.assetId)?.value ??
+        null;
       // The server merges a repeat into the open alarm, so that is the one to show.
       const repeatedAlarm = siteAlarms.find(
         alarm =>
@@ -102,10 +93,16 @@ export function AlarmCreateScreen({
     >
       <Card>
         <FormSiteSelect control={control} name="siteId" />
-        <FormText control={control} name="message" label="What is wrong?" />
+        <FormText
+          control={control}
+          name="message"
+          required
+          label="What is wrong?"
+        />
         <FormChoice
           control={control}
           name="severity"
+          required
           label="Severity"
           options={SEVERITY_OPTIONS}
         />
@@ -115,7 +112,7 @@ export function AlarmCreateScreen({
           <FormSheetSelect
             control={control}
             name="assetId"
-            label="Asset (optional)"
+            label="Asset"
             options={assetOptions}
             placeholder="The whole site"
             clearLabel="The whole site"
@@ -124,7 +121,7 @@ export function AlarmCreateScreen({
         <FormText
           control={control}
           name="code"
-          label="Alarm code (optional)"
+          label="Alarm code"
           hint="If the equipment shows one, such as DG_FAIL."
           autoCapitalize="characters"
           autoCorrect={false}

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import {
   FormSelect,
   FormSheetSelect,
@@ -23,30 +24,45 @@ import {
   siteSchema,
   type SiteFormOutput,
 } from './siteForm';
-import { useRegionOptions } from './useRegionOptions';
+import { useManagedRegionOptions } from '../organisation/useRegions';
 
 type Props = ScreenProps<'SiteEditor'>;
 
-export function SiteEditorScreen(props: Props) {
-  const { siteId } = props.route.params;
+interface SiteFormProps extends Props {
+  site: Site | undefined;
+  onDeleted(): void;
+}
+
+export function SiteEditorScreen({ route, navigation }: Props) {
+  const { siteId } = route.params;
   const site = useRecord('site', siteId);
   const isLoading = useIsLoading();
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // An effect runs after the form has unmounted, so its unsaved-input guard cannot block the pop.
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.popToTop();
+    }
+  }, [isDeleted, navigation]);
+
   const isReady = siteId === undefined ? !isLoading : site !== undefined;
   return isReady ? (
-    <SiteForm {...props} site={site} />
+    <SiteForm
+      route={route}
+      navigation={navigation}
+      site={site}
+      onDeleted={() => setIsDeleted(true)}
+    />
   ) : (
     <MissingRecordPage title="Site" />
   );
 }
 
-function SiteForm({
-  site,
-  route,
-  navigation,
-}: Props & { site: Site | undefined }) {
+function SiteForm({ site, onDeleted, route, navigation }: SiteFormProps) {
   const showToast = useToast();
   const sites = useSites();
-  const regionOptions = useRegionOptions();
+  const regionOptions = useManagedRegionOptions();
   const technicianOptions = useAssigneeOptions(site?.id);
   const onlyRegion = regionOptions.length === 1 ? regionOptions[0] : undefined;
   const form = useDraftForm({
@@ -73,6 +89,11 @@ function SiteForm({
     return Object.keys(changedValues).length === 0
       ? []
       : [{ type: 'site.update', payload: { id, ...changedValues } }];
+  }
+
+  async function finishDeletion(): Promise<void> {
+    await form.discard();
+    onDeleted();
   }
 
   function closeEditor(): void {
@@ -124,8 +145,8 @@ function SiteForm({
         />
       </Card>
       <SitePositionCard form={form} isNewSite={site === undefined} />
-      <SiteFuelCard control={control} siteId={site?.id} />
-      {site && <DeleteSiteButton site={site} discardDraft={form.discard} />}
+      <SiteFuelCard form={form} siteId={site?.id} />
+      {site && <DeleteSiteButton site={site} onDeleted={finishDeletion} />}
     </FormPage>
   );
 }

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { Button, useConfirm, useToast } from '../../../components/ui';
 import { useSiteSummary } from '../../../hooks/useSites';
@@ -8,15 +7,10 @@ import type { Site } from '../../../types/records';
 
 interface DeleteSiteButtonProps {
   site: Site;
-  /** Deletes the editor's draft, which would otherwise outlive `site`. */
-  discardDraft(): Promise<boolean>;
+  onDeleted(): void;
 }
 
-export function DeleteSiteButton({
-  site,
-  discardDraft,
-}: DeleteSiteButtonProps) {
-  const navigation = useNavigation();
+export function DeleteSiteButton({ site, onDeleted }: DeleteSiteButtonProps) {
   const confirm = useConfirm();
   const showToast = useToast();
   const { submit, isSubmitting } = useSubmitMutation();
@@ -40,7 +34,7 @@ export function DeleteSiteButton({
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (!isConfirmed || !(await discardDraft())) {
+    if (!isConfirmed) {
       return;
     }
     const result = await submit({
@@ -49,7 +43,7 @@ export function DeleteSiteButton({
     });
     if (result.isSuccess) {
       showToast('Site deleted');
-      navigation.dispatch(StackActions.popToTop());
+      onDeleted();
     } else {
       showToast(result.message, 'critical');
     }

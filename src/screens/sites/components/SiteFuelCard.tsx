@@ -1,23 +1,19 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { Control } from 'react-hook-form';
-import { FormNumber, useBoundField } from '../../../components/form/FormFields';
-import {
-  Button,
-  Card,
-  Notice,
-  NumberField,
-  Text,
-} from '../../../components/ui';
+import { useWatch } from 'react-hook-form';
+import { FormNumber } from '../../../components/form/FormFields';
+import { Button, Card, Notice, Text } from '../../../components/ui';
+import type { DraftForm } from '../../../hooks/useDraftForm';
 import { useRecord } from '../../../hooks/useRecords';
 import type { SiteFormInput, SiteFormOutput } from '../siteForm';
 
 interface SiteFuelCardProps {
-  control: Control<SiteFormInput, unknown, SiteFormOutput>;
+  form: DraftForm<SiteFormInput, SiteFormOutput>;
   siteId: string | undefined;
 }
 
-export function SiteFuelCard({ control, siteId }: SiteFuelCardProps) {
-  const burnRate = useBoundField({ control, name: 'burnRateLph' });
+export function SiteFuelCard({ form, siteId }: SiteFuelCardProps) {
+  const { control, setValue } = form;
+  const burnRate = useWatch({ control, name: 'burnRateLph' });
   const suggestedRate = useRecord(
     'siteConsumption',
     siteId,
@@ -36,15 +32,14 @@ export function SiteFuelCard({ control, siteId }: SiteFuelCardProps) {
         suffix="L"
         hint="Leave empty if the site has no tank."
       />
-      <NumberField
+      <FormNumber
+        control={control}
+        name="burnRateLph"
         label="Burn rate"
         suffix="L/h"
         hint="What the generator uses in an hour of running."
-        value={burnRate.value}
-        error={burnRate.error}
-        onChangeText={burnRate.onChange}
       />
-      {suggestion !== null && suggestion !== burnRate.value && (
+      {suggestion !== null && suggestion !== burnRate && (
         <Notice
           tone="info"
           icon={Lightbulb}
@@ -53,7 +48,9 @@ export function SiteFuelCard({ control, siteId }: SiteFuelCardProps) {
           <Button
             variant="secondary"
             label={`Use ${suggestion} L/h`}
-            onPress={() => burnRate.onChange(suggestion)}
+            onPress={() =>
+              setValue('burnRateLph', suggestion, { shouldValidate: true })
+            }
           />
         </Notice>
       )}

@@ -17,7 +17,7 @@ import type { HealthBand } from '../../../rules/health';
 import { formatCount, formatNumber } from '../../../utils/formatText';
 import type { SiteFilters, SiteOrder } from '../filters';
 import { HEALTH_TITLES } from '../healthDisplay';
-import { useRegionOptions } from '../useRegionOptions';
+import { useManagedRegionOptions } from '../../organisation/useRegions';
 
 interface SiteListToolbarProps {
   list: ListFilter<SiteSummary, SiteFilters>;
@@ -42,7 +42,7 @@ export function SiteListToolbar({
   order,
   onOrderChange,
 }: SiteListToolbarProps) {
-  const regionOptions = useRegionOptions();
+  const regionOptions = useManagedRegionOptions();
   const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
   const { items, filters, setFilter } = list;
   const poorSiteCount = items.filter(
