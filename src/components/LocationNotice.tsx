@@ -6,7 +6,7 @@ import type { FieldLocation } from '../hooks/useFieldLocation';
 import { getDistanceM, isFarFromSite } from '../rules/distance';
 import type { Site } from '../types/records';
 import { formatDistance } from '../utils/formatText';
-import { Button, ButtonRow, Notice } from './ui';
+import { Button, Notice, Row } from './ui';
 
 interface LocationNoticeProps {
   location: FieldLocation;
@@ -19,20 +19,16 @@ export function LocationNotice({ location, site }: LocationNoticeProps) {
   if (message !== null) {
     return (
       <Notice tone="critical" icon={MapPinOff} message={message}>
-        <ButtonRow>
+        <Row wrap gap="xl">
           {status !== 'timeout' && (
             <Button
-              variant="secondary"
+              variant="link"
               label="Open settings"
               onPress={location.openSettings}
             />
           )}
-          <Button
-            variant="secondary"
-            label="Try again"
-            onPress={location.retry}
-          />
-        </ButtonRow>
+          <Button variant="link" label="Try again" onPress={location.retry} />
+        </Row>
       </Notice>
     );
   }

@@ -9,6 +9,7 @@ export function FormSiteSelect<Values extends FieldValues>({
   return (
     <FormSheetSelect
       {...binding}
+      required
       label={label}
       options={useSiteOptions()}
       placeholder="Choose a site"

@@ -44,6 +44,8 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
     onAssign: () => setOpenSheet('assign'),
   });
   const heading = formatTicketHeading(ticket);
+  const isStarting =
+    starter.isStarting || starter.location.status === 'locating';
   const closeSheet = () => setOpenSheet(null);
 
   const buttons = barActions.map(({ label, icon, onPress }, index) => {
@@ -54,7 +56,7 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
         variant={isPrimary ? 'primary' : 'secondary'}
         label={label}
         icon={icon}
-        loading={isPrimary && starter.isStarting}
+        loading={isPrimary && isStarting}
         onPress={onPress}
       />
     );

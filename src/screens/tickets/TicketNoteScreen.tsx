@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { FormText } from '../../components/form/FormFields';
 import { FormPage } from '../../components/form/FormPage';
 import { FormPhotos } from '../../components/form/FormPhotos';
@@ -22,7 +23,7 @@ const MISSING_PHOTO_PROMPT = {
   title: 'Add a photo before you leave?',
   message:
     'A critical ticket cannot be closed without a photo. Taking one now saves a second visit.',
-  confirmLabel: 'Resolve without photo',
+  confirmLabel: 'Resolve anyway',
   cancelLabel: 'Add a photo',
   destructive: true,
 };
@@ -57,7 +58,9 @@ function TicketNoteForm({
     schema: definition.schema,
     defaultValues: { text: '', photoIds: [] },
   });
-  const needsPhoto = action === 'resolve' && isPhotoMissing(facts);
+  const photoIds = useWatch({ control: form.control, name: 'photoIds' });
+  const needsPhoto =
+    action === 'resolve' && isPhotoMissing(facts) && photoIds.length === 0;
 
   async function buildMutation(
     values: NoteValues,
@@ -70,11 +73,7 @@ function TicketNoteForm({
         `action=${action} refused: code=${error.code}`,
       );
     }
-    if (
-      needsPhoto &&
-      values.photoIds.length === 0 &&
-      !(await confirm(MISSING_PHOTO_PROMPT))
-    ) {
+    if (needsPhoto && !(await confirm(MISSING_PHOTO_PROMPT))) {
       return null;
     }
     const mutation = buildNoteMutation(action, ticket, values);

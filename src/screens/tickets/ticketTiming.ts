@@ -1,5 +1,6 @@
 import { isTicketOverdue } from '../../rules/tickets';
 import type { Ticket } from '../../types/records';
+import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import { formatDuration, formatRelativeTime } from '../../utils/formatTime';
 
 export interface TicketTiming {
@@ -9,6 +10,20 @@ export interface TicketTiming {
   /** Reads without `label`: "due in 4 h", "35 min overdue" or "resolved 2 h ago". */
   summary: string;
   isOverdue: boolean;
+}
+
+const PRECISE_DURATION_LIMIT_MS = 4 * HOUR_MS;
+
+/** As `formatDuration`, but "1 h 20 min" where rounding to hours would misstate a deadline. */
+export function formatTimeLeft(durationMs: number): string {
+  const minuteCount = Math.ceil(durationMs / MINUTE_MS);
+  const isPrecise =
+    minuteCount > 60 &&
+    minuteCount % 60 > 0 &&
+    durationMs < PRECISE_DURATION_LIMIT_MS;
+  return isPrecise
+    ? `${Math.floor(minuteCount / 60)} h ${minuteCount % 60} min`
+    : formatDuration(durationMs);
 }
 
 function buildTiming(
@@ -30,10 +45,10 @@ export function getTicketTiming(ticket: Ticket, nowMs: number): TicketTiming {
       formatRelativeTime(ticket.resolvedAt, nowMs),
     );
   }
-  const duration = formatDuration(Math.abs(Date.parse(ticket.dueAt) - nowMs));
+  const remainingMs = Date.parse(ticket.dueAt) - nowMs;
   if (isTicketOverdue(ticket, nowMs)) {
-    const value = `${duration} overdue`;
+    const value = `${formatDuration(-remainingMs)} overdue`;
     return { label: 'Due', value, summary: value, isOverdue: true };
   }
-  return buildTiming('Due', `in ${duration}`);
+  return buildTiming('Due', `in ${formatTimeLeft(remainingMs)}`);
 }

@@ -9,6 +9,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useConfirm, useToast, type SheetAction } from '../../components/ui';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import type { TicketStarter } from '../../hooks/useStartTicket';
 import { useSubmitMutation } from '../../hooks/useSubmitMutation';
 import { useTicketFacts } from '../../hooks/useTicketFacts';
@@ -19,6 +20,13 @@ import {
 import type { Ticket } from '../../types/records';
 import type { TicketNoteAction } from '../../types/routes/tickets';
 import { getActionLayout } from './actionLayout';
+
+const CLOSE_CONFIRMATION = {
+  title: 'Close this ticket?',
+  message: 'A closed ticket cannot be reopened.',
+  confirmLabel: 'Close ticket',
+  cancelLabel: 'Not yet',
+};
 
 interface TicketActionOptions {
   ticket: Ticket;
@@ -44,6 +52,10 @@ export function useTicketActions({
   const { id } = ticket;
 
   async function startTicket(): Promise<void> {
+    // The page's `LocationNotice` explains a missing position.
+    if ((await starter.location.getPosition()) === null) {
+      return;
+    }
     const result = await starter.start();
     if (result.isSuccess) {
       showToast('Work started');
@@ -52,24 +64,16 @@ export function useTicketActions({
     }
   }
 
-  async function closeTicket(): Promise<void> {
+  // Stable, so that it sees a change that arrives while the confirmation is open.
+  const submitClose = useStableCallback(async () => {
     const error = checkTransition('close', facts);
     if (error !== null) {
       await confirm({
-        title: "Can't close this ticket yet",
+        title: "Can't close this ticket",
         message: error.message,
         confirmLabel: 'OK',
         cancelLabel: null,
       });
-      return;
-    }
-    const isConfirmed = await confirm({
-      title: 'Close this ticket?',
-      message: 'A closed ticket cannot be reopened.',
-      confirmLabel: 'Close ticket',
-      cancelLabel: 'Not yet',
-    });
-    if (!isConfirmed) {
       return;
     }
     const result = await submit({
@@ -80,6 +84,13 @@ export function useTicketActions({
       showToast('Ticket closed');
     } else {
       showToast(result.message, 'critical');
+    }
+  });
+
+  async function closeTicket(): Promise<void> {
+    const isRefused = checkTransition('close', facts) !== null;
+    if (isRefused || (await confirm(CLOSE_CONFIRMATION))) {
+      await submitClose();
     }
   }
 

@@ -4,6 +4,7 @@ import { isTicketOverdue } from '../../../rules/tickets';
 import type { Tone } from '../../../theme';
 import type { Ticket } from '../../../types/records';
 import { formatDateTime, formatDuration } from '../../../utils/formatTime';
+import { formatTimeLeft } from '../ticketTiming';
 
 const WARNING_FRACTION = 0.5;
 
@@ -29,7 +30,7 @@ function getProgress(
     return { text: `${duration} overdue`, fraction, tone: 'critical' };
   }
   const tone = fraction < WARNING_FRACTION ? 'info' : 'minor';
-  return { text: `${duration} left`, fraction, tone };
+  return { text: `${formatTimeLeft(dueMs - endMs)} left`, fraction, tone };
 }
 
 export function DueProgress({ ticket }: { ticket: Ticket }) {
@@ -38,7 +39,7 @@ export function DueProgress({ ticket }: { ticket: Ticket }) {
   return (
     <Column gap="sm">
       <Row wrap justify="space-between">
-        <Text variant="caption">Due {formatDateTime(ticket.dueAt, now)}</Text>
+        <Text variant="caption">Due: {formatDateTime(ticket.dueAt, now)}</Text>
         <Text color={tone === 'critical' ? tone : 'default'}>{text}</Text>
       </Row>
       <ProgressBar
