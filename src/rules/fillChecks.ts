@@ -1,6 +1,6 @@
 /** The fill checks that need no server data. The server repeats them and adds its own. */
 import type { FillFlag, FuelFill } from '../types/fuel';
-import { compareTimestamps } from '../utils/arrays';
+import { sortNewestFirst } from '../utils/sortNewestFirst';
 import { MAX_SITE_DISTANCE_M } from './distance';
 
 const LEVEL_TOLERANCE_POINTS = 10;
@@ -69,11 +69,10 @@ export function checkFill(input: FillCheckInput): FillFlag[] {
 /** The hour meter of the latest of `siteFills` before `timeMs` that is not rejected. */
 export function findPreviousHourMeter(
   siteFills: readonly FuelFill[],
-  timeMs: number,
+  timeMs = Infinity,
 ): number | null {
-  const earlierFills = siteFills
-    .filter(fill => fill.validation !== 'rejected')
-    .filter(fill => Date.parse(fill.at) <= timeMs)
-    .sort((left, right) => compareTimestamps(left.at, right.at));
-  return earlierFills.at(-1)?.hourMeter ?? null;
+  const previousFill = sortNewestFirst(siteFills).find(
+    fill => fill.validation !== 'rejected' && Date.parse(fill.at) <= timeMs,
+  );
+  return previousFill?.hourMeter ?? null;
 }

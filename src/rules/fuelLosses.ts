@@ -1,5 +1,6 @@
 import type { FuelAudit, FuelFill, FuelLoss } from '../types/fuel';
-import { compareTimestamps, groupBy } from '../utils/arrays';
+import { groupBy } from '../utils/arrays';
+import { sortNewestFirst } from '../utils/sortNewestFirst';
 import { sumBy } from '../utils/sumBy';
 
 export const LOSS_PERIOD_DAYS = 30;
@@ -33,9 +34,7 @@ export function getShortfallLitres(fill: FuelFill): number {
 export function findLatestAudit(
   audits: readonly FuelAudit[],
 ): FuelAudit | undefined {
-  return [...audits]
-    .sort((left, right) => compareTimestamps(left.at, right.at))
-    .at(-1);
+  return sortNewestFirst(audits)[0];
 }
 
 function getFindingLitres(audit: FuelAudit | undefined): number {
@@ -94,9 +93,9 @@ export function summariseLossesBySite(
 export function summariseDeliveriesByTechnician(
   fills: readonly FuelFill[],
 ): TechnicianDeliveries[] {
-  const measuredFills = fills
-    .filter(fill => fill.measuredLitres !== null)
-    .sort((left, right) => compareTimestamps(right.at, left.at));
+  const measuredFills = sortNewestFirst(
+    fills.filter(fill => fill.measuredLitres !== null),
+  );
   const getShortfall = (deliveries: TechnicianDeliveries) =>
     deliveries.recordedLitres - deliveries.measuredLitres;
   return [...groupBy(measuredFills, fill => fill.userId)]

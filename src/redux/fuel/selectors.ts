@@ -12,8 +12,8 @@ import {
 import { isFlagged } from '../../rules/validation';
 import type { ValidatedRecord } from '../../types/fuel';
 import type { Site } from '../../types/records';
-import { compareTimestamps } from '../../utils/arrays';
 import { DAY_MS } from '../../utils/durations';
+import { sortNewestFirst } from '../../utils/sortNewestFirst';
 import {
   createGroupedSelector,
   NO_RECORDS,
@@ -44,9 +44,7 @@ function createFlaggedSelector(entity: 'fuelFill' | 'powerReading') {
 export const selectValidationQueue = createSelector(
   [createFlaggedSelector('fuelFill'), createFlaggedSelector('powerReading')],
   (fills, readings): readonly ValidatedRecord[] =>
-    [...fills, ...readings].sort((left, right) =>
-      compareTimestamps(right.at, left.at),
-    ),
+    sortNewestFirst([...fills, ...readings]),
   KEEP_LAST_RESULT,
 );
 

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import {
+  choiceField,
+  numberField,
+  optionalNumberField,
+  requiredTextField,
+} from './formFields';
+
+const MAX_FILL_LITRES = 1_000_000;
+const MAX_HOUR_METER = 10_000_000;
+const MAX_MEASURE_VALUE = 1e12;
+const LEVEL_RANGE = { min: 0, max: 100 };
+
+export const fillSchema = z.object({
+  siteId: choiceField('Choose a site'),
+  litres: numberField({
+    requiredMessage: 'Enter the litres delivered',
+    max: MAX_FILL_LITRES,
+  }).refine(litres => litres > 0, 'Enter more than 0 litres'),
+  levelBeforePct: numberField({
+    requiredMessage: 'Enter the level',
+    ...LEVEL_RANGE,
+  }),
+  levelAfterPct: numberField({
+    requiredMessage: 'Enter the level',
+    ...LEVEL_RANGE,
+  }),
+  hourMeter: numberField({
+    requiredMessage: 'Enter the hour meter',
+    min: 0,
+    max: MAX_HOUR_METER,
+  }),
+  receiptPhotoId: choiceField('Take a photo of the receipt'),
+});
+
+export const readingSchema = z
+  .object({
+    siteId: choiceField('Choose a site'),
+    assetId: z.string().nullable(),
+    gridKwh: optionalNumberField({ min: 0, max: MAX_MEASURE_VALUE }),
+    dgRunHours: optionalNumberField({ min: 0, max: MAX_HOUR_METER }),
+    batteryV: optionalNumberField({
+      min: -MAX_MEASURE_VALUE,
+      max: MAX_MEASURE_VALUE,
+    }),
+    fuelLevelPct: optionalNumberField(LEVEL_RANGE),
+  })
+  .refine(
+    ({ gridKwh, dgRunHours, batteryV, fuelLevelPct }) =>
+      [gridKwh, dgRunHours, batteryV, fuelLevelPct].some(
+        value => value !== null,
+      ),
+    { path: ['gridKwh'], message: 'Enter at least one value' },
+  );
+
+export const rejectionSchema = z.object({
+  reason: requiredTextField('Say why you are rejecting it'),
+});
