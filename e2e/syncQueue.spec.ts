@@ -1,0 +1,62 @@
+import { expect, test } from './support/fixtures';
+import { openMenuEntry, queueRefusedSite } from './support/home';
+import { getVisibleText, pressButton } from './support/tickets';
+
+test('a refused site is edited and sent from the sync queue', async ({
+  organisation,
+  openPhone,
+}) => {
+  const phone = await openPhone(organisation.admin);
+  await queueRefusedSite(phone, organisation);
+  await expect(
+    getVisibleText(phone, 'Another site already has the code TWR-0142'),
+  ).toBeVisible();
+
+  await pressButton(phone, 'Edit');
+  await phone.page.getByLabel('Site code', { exact: true }).fill('TWR-0143');
+  await pressButton(phone, 'Save site');
+
+  await expect(getVisibleText(phone, 'Everything is sent')).toBeVisible();
+  const sites = await organisation.admin.api.listRecords('site');
+  expect(sites.map(site => `${site.code} ${site.name}`).sort()).toEqual([
+    'TWR-0142 Ikeja North',
+    'TWR-0143 Mill Road',
+  ]);
+});
+
+test('a refused site is read and discarded from the sync queue', async ({
+  organisation,
+  openPhone,
+}) => {
+  const phone = await openPhone(organisation.admin);
+  await queueRefusedSite(phone, organisation);
+  await phone.page.getByRole('button', { name: /^Add site/ }).click();
+  await expect(getVisibleText(phone, 'Mill Road')).toBeVisible();
+
+  await pressButton(phone, 'Discard');
+  await phone.page.getByText('Discard this change?').waitFor();
+  await pressButton(phone, 'Discard');
+
+  await expect(getVisibleText(phone, 'Everything is sent')).toBeVisible();
+  expect(await organisation.admin.api.listRecords('site')).toMatchObject([
+    { name: 'Ikeja North' },
+  ]);
+});
+
+test('a form interrupted by a restart reopens from Drafts', async ({
+  organisation,
+  openPhone,
+}) => {
+  const phone = await openPhone(organisation.admin);
+  const { page } = phone;
+  await page.getByRole('button', { name: /^Add a site/ }).click();
+  await page.getByLabel('Site code', { exact: true }).fill('TWR-0150');
+  await phone.restart();
+
+  await openMenuEntry(page, 'Drafts');
+  await page.getByRole('button', { name: /^New site/ }).click();
+
+  await expect(page.getByLabel('Site code', { exact: true })).toHaveValue(
+    'TWR-0150',
+  );
+});
