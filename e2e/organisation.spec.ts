@@ -1,6 +1,8 @@
+import { exec } from 'node:child_process';
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
 import { createErpReceiver } from '../dev/erpReceiver';
 import { IntegrationClient } from '../dev/server/apiClient';
 import { findFreePort } from '../dev/server/server';
@@ -144,6 +146,23 @@ test.describe('regions', () => {
 
     await expect(getText(phone, /^Move the sites of/)).toBeVisible();
   });
+});
+
+test("a new API key's example request raises an alarm as it is", async ({
+  organisation,
+  openPhone,
+}) => {
+  await organisation.addSite();
+  const phone = await openPhone(organisation.admin);
+  await openMenuEntry(phone, 'API keys');
+  await createApiKey(phone, 'Monitoring');
+  await pressButton(phone, 'Share example');
+
+  await promisify(exec)(await readSharedText(phone));
+
+  expect(await organisation.admin.api.listRecords('alarm')).toMatchObject([
+    { code: 'TEST', severity: 'minor' },
+  ]);
 });
 
 test('a revoked API key is refused', async ({

@@ -60,6 +60,7 @@ test('settings and an expired session', async ({
   await phone.page.getByRole('switch', { name: 'Critical alarms' }).click();
   await pressButton(phone, 'Sign out');
   await captureOnText(phone, 'Sign out anyway', 'sign-out-pending');
+  await pressButton(phone, 'Cancel');
   await queryDatabase(
     server.settings.DATABASE_URL,
     'DELETE FROM auth_session WHERE user_id = $1',
@@ -121,6 +122,8 @@ test('ERP export', async ({ organisation, openPhone }) => {
   await captureOnText(phone, 'Connect your ERP', 'erp-empty');
   await setUpErpExport(phone, `http://127.0.0.1:${port}/`);
   await pressButton(phone, 'Run now');
+  await getText(phone, 'The export failed').waitFor();
+  await getText(phone, 'The export failed').waitFor({ state: 'hidden' });
   await captureOnText(phone, 'Run by hand', 'erp-failed');
   await pressButton(phone, /^Signing secret/);
   await captureOnText(phone, 'Share secret', 'erp-secret');

@@ -92,6 +92,22 @@ test("a regional supervisor is refused an administrator's screen", async () => {
   expect(await screen.findByText('Only for administrators')).toBeOnTheScreen();
 });
 
+test('closing a new API key asks whether it was saved', async () => {
+  const { app, user } = await renderApp({ route: { name: 'ApiKeyList' } });
+  app.api.addRoute('POST /api-keys', () => ({
+    body: { name: 'Monitoring', key: 'mlk_example' },
+  }));
+  await user.press(await findButton('New key'));
+  await user.paste(screen.getByLabelText('Key name'), 'Monitoring');
+  await user.press(await findButton('Create key'));
+  await screen.findByText('Key created');
+
+  await user.press(await findButton('Close'));
+  await user.press(await findButton('Not yet'));
+
+  expect(await screen.findByText('mlk_example')).toBeOnTheScreen();
+});
+
 describe('online-only screens', () => {
   async function renderMenu() {
     return renderApp({ route: { name: 'Tabs', params: { screen: 'More' } } });

@@ -1,8 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
-import { IconTile, ListRow, Pill, Text } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { IconTile, ListRow, Notice, Pill } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
+import { spacing } from '../../../theme';
 import type { ErpExport } from '../../../types/organisation';
 import { formatCount } from '../../../utils/formatText';
 import { formatDateTime } from '../../../utils/formatTime';
@@ -29,17 +31,22 @@ export function ErpExportRow({ erpExport }: { erpExport: ErpExport }) {
   const now = useNow();
   const { label, tone, icon } = STATUS_STYLES[erpExport.status];
   return (
-    <ListRow
-      leading={<IconTile icon={icon} tone={tone} />}
-      title={formatDateTime(erpExport.at, now)}
-      subtitle={`${TRIGGER_LABELS[erpExport.trigger]} · ${describeContents(erpExport)}`}
-      trailing={<Pill label={label} tone={tone} />}
-    >
+    <View>
+      <ListRow
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={formatDateTime(erpExport.at, now)}
+        subtitle={`${TRIGGER_LABELS[erpExport.trigger]} · ${describeContents(erpExport)}`}
+        trailing={<Pill label={label} tone={tone} />}
+      />
       {erpExport.failureReason && (
-        <Text variant="label" color="critical">
-          {erpExport.failureReason}
-        </Text>
+        <View style={styles.failure}>
+          <Notice tone="critical" message={erpExport.failureReason} />
+        </View>
       )}
-    </ListRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { paddingBottom: spacing.md },
+});
