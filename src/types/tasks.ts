@@ -26,4 +26,4 @@ export type TaskType = ScheduledTask['type'];
 export type TaskState =
   'upcoming' | 'today' | 'overdue' | 'missed' | 'done' | 'cancelled';
 
-export type TaskView = Exclude<TaskState, 'cancelled'>;
+export type TaskView = 'overdue' | 'today' | 'upcoming' | 'done';

@@ -18,7 +18,7 @@ import { selectSiteTimeZone, selectSiteToday } from '../sites/selectors';
 import { selectNow } from '../syncStatus/selectors';
 
 /** `done` includes cancelled tasks. */
-export type TaskViews = Record<TaskView, readonly ScheduledTask[]>;
+export type TaskViews = Record<TaskView | 'missed', readonly ScheduledTask[]>;
 
 export function compareDueDates(
   left: ScheduledTask,
@@ -47,7 +47,7 @@ export const selectTaskViews = createSelector(
     (state: RootState) => selectSiteTimeZone(state, null),
   ],
   (tasks, user, nowMs, sites, regions, defaultTimeZone): TaskViews => {
-    const views: Record<TaskView, ScheduledTask[]> = {
+    const views: Record<keyof TaskViews, ScheduledTask[]> = {
       overdue: [],
       today: [],
       upcoming: [],

@@ -1,4 +1,5 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useMemo, useState } from 'react';
 import { CreateMenu } from '../../components/CreateMenu';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
@@ -14,7 +15,7 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { useIsSupervisor } from '../../hooks/useSession';
 import { selectTaskViews } from '../../redux/tasks/selectors';
 import type { TabScreenProps } from '../../types/routes';
-import type { ScheduledTask } from '../../types/tasks';
+import type { ScheduledTask, TaskView } from '../../types/tasks';
 import { TaskCard } from './components/TaskCard';
 import { TaskFilterChips } from './components/TaskFilterChips';
 import { TaskListEmptyState } from './components/TaskListEmptyState';
@@ -24,7 +25,6 @@ const VIEW_OPTIONS = [
   { value: 'overdue', label: 'Overdue' },
   { value: 'today', label: 'Today' },
   { value: 'upcoming', label: 'Upcoming' },
-  { value: 'missed', label: 'Missed' },
   { value: 'done', label: 'Done' },
 ] as const;
 
@@ -36,16 +36,30 @@ export function TaskListScreen({ route, navigation }: TabScreenProps<'Tasks'>) {
   const isSupervisor = useIsSupervisor();
   const isLoading = useIsLoading();
   const refresh = useRefresh();
-  const view = route.params?.view ?? getDefaultView(views);
-  const viewOptions = VIEW_OPTIONS.filter(
-    ({ value }) =>
-      value !== 'missed' || value === view || views.missed.length > 0,
-  );
+  // Pressing the tab clears its params, and the chosen view outlives that.
+  const [chosenView, setChosenView] = useState<TaskView>();
+  const view = route.params?.view ?? chosenView ?? getDefaultView(views);
   const list = useListFilter({
     items: views[view],
     matches: matchesTaskFilters,
     emptyFilters: NO_TASK_FILTERS,
   });
+  const sections = useMemo(() => {
+    const missedTasks = views.missed.filter(task =>
+      matchesTaskFilters(task, list.filters),
+    );
+    return view === 'overdue' && missedTasks.length > 0
+      ? [
+          { key: 'overdue', title: 'Overdue', items: list.items },
+          { key: 'missed', title: 'Missed', items: missedTasks },
+        ].filter(section => section.items.length > 0)
+      : null;
+  }, [view, views.missed, list.items, list.filters]);
+
+  function selectView(nextView: TaskView): void {
+    setChosenView(nextView);
+    navigation.setParams({ view: nextView });
+  }
 
   return (
     <TabPage
@@ -67,8 +81,8 @@ export function TaskListScreen({ route, navigation }: TabScreenProps<'Tasks'>) {
           <SyncBanner />
           <SegmentedChips
             value={view}
-            onChange={nextView => navigation.setParams({ view: nextView })}
-            options={viewOptions.map(option => ({
+            onChange={selectView}
+            options={VIEW_OPTIONS.map(option => ({
               ...option,
               count: option.value === 'done' ? 0 : views[option.value].length,
             }))}
@@ -78,7 +92,7 @@ export function TaskListScreen({ route, navigation }: TabScreenProps<'Tasks'>) {
       }
     >
       <VirtualList
-        items={list.items}
+        {...(sections ? { sections } : { items: list.items })}
         getKey={getKey}
         renderItem={renderItem}
         loading={isLoading && list.items.length === 0}

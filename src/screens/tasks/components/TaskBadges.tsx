@@ -15,7 +15,10 @@ interface TaskBadgeProps {
 
 const TYPE_ICONS = { pm: Wrench, audit: ClipboardCheck };
 
-function useTaskBadge(task: ScheduledTask): { label: string; tone: Tone } {
+function useTaskBadge(
+  task: ScheduledTask,
+  omitsDate = false,
+): { label: string; tone: Tone } {
   const today = useSiteToday(task.siteId);
   const state = getTaskState(task, today);
   switch (state) {
@@ -35,12 +38,19 @@ function useTaskBadge(task: ScheduledTask): { label: string; tone: Tone } {
     default:
       return task.status === 'in_progress'
         ? { label: 'In progress', tone: 'minor' }
-        : { label: formatDay(task.dueOn, today), tone: 'info' };
+        : {
+            label: omitsDate ? 'Scheduled' : formatDay(task.dueOn, today),
+            tone: 'info',
+          };
   }
 }
 
-export function TaskStatePill({ task }: TaskBadgeProps) {
-  return <Pill {...useTaskBadge(task)} />;
+/** `omitsDate` is for a card that shows the due date itself. */
+export function TaskStatePill({
+  task,
+  omitsDate,
+}: TaskBadgeProps & { omitsDate?: boolean }) {
+  return <Pill {...useTaskBadge(task, omitsDate)} />;
 }
 
 export function TaskIcon({ task }: TaskBadgeProps) {

@@ -26,7 +26,7 @@ export const TaskCard = memo(function TaskCardContent({
         title={useTaskName(task)}
         subtitle={formatSiteLabel(site)}
         leading={<TaskIcon task={task} />}
-        trailing={<TaskStatePill task={task} />}
+        trailing={<TaskStatePill task={task} omitsDate />}
       />
       <RecordSyncStatus recordId={task.id} />
       <Divider />

@@ -9,7 +9,6 @@ const TITLES: Record<TaskView, string> = {
   overdue: 'Nothing is overdue',
   today: 'Nothing is due today',
   upcoming: 'No upcoming tasks',
-  missed: 'No missed tasks',
   done: 'No finished tasks in the last 30 days',
 };
 

@@ -17,7 +17,7 @@ export function TaskSummaryCard({ task }: { task: ScheduledTask }) {
   return (
     <Card gap="sm">
       <Row>
-        <TaskStatePill task={task} />
+        <TaskStatePill task={task} omitsDate />
       </Row>
       <Text variant="heading">{useTaskName(task)}</Text>
       <ListRow
