@@ -40,8 +40,12 @@ export const assetMutations: EntityMutationDefinitions<'asset'> = {
   'asset.update': {
     reduce: (payload, { records }) =>
       patchRecord(records, 'asset', payload.id, payload),
-    describe: ({ id }, records) =>
-      describeAsset('Edit', records.get('asset', id), records),
+    describe: ({ id, siteId }, records) =>
+      describeAsset(
+        siteId ? 'Move' : 'Edit',
+        records.get('asset', id),
+        records,
+      ),
     getDependencyIds: ({ siteId }) => [siteId],
   },
 

@@ -1,4 +1,12 @@
 import type { ScreenTable } from '../../types/routes';
 import type { AssetRoutes } from '../../types/routes/assets';
+import { restrictScreen } from '../organisation/components/restrictScreen';
+import { AssetDetailScreen } from './AssetDetailScreen';
+import { AssetEditorScreen } from './AssetEditorScreen';
+import { AssetListScreen } from './AssetListScreen';
 
-export const assetScreens = {} as ScreenTable<AssetRoutes>;
+export const assetScreens: ScreenTable<AssetRoutes> = {
+  AssetList: AssetListScreen,
+  AssetDetail: AssetDetailScreen,
+  AssetEditor: restrictScreen(AssetEditorScreen, 'supervisors'),
+};

@@ -1,0 +1,5 @@
+import type { Asset, EntityRecord } from './records';
+
+export type AssetCategory = Asset['category'];
+export type AssetStatus = Asset['status'];
+export type AssetEvent = EntityRecord<'assetEvent'>;
