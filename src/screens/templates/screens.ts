@@ -1,4 +1,10 @@
 import type { ScreenTable } from '../../types/routes';
 import type { TemplateRoutes } from '../../types/routes/templates';
+import { restrictScreen } from '../organisation/components/restrictScreen';
+import { TemplateEditorScreen } from './TemplateEditorScreen';
+import { TemplateListScreen } from './TemplateListScreen';
 
-export const templateScreens = {} as ScreenTable<TemplateRoutes>;
+export const templateScreens: ScreenTable<TemplateRoutes> = {
+  TemplateList: restrictScreen(TemplateListScreen, 'supervisors'),
+  TemplateEditor: restrictScreen(TemplateEditorScreen, 'supervisors'),
+};

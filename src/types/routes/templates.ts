@@ -1,4 +1,9 @@
 export type TemplateRoutes = {
   TemplateList: undefined;
-  TemplateEditor: { templateId?: string };
+  /** Without `templateId` it creates a template: empty, from a starter, or as a copy. */
+  TemplateEditor: {
+    templateId?: string;
+    starterName?: string;
+    sourceTemplateId?: string;
+  };
 };
