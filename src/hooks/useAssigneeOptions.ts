@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import {
-  selectActiveTechnicians,
-  selectUnfinishedTasksByAssignee,
-  selectUnresolvedTicketsByAssignee,
+  selectTechnicianWorkloads,
+  type TechnicianWorkload,
 } from '../redux/workload/selectors';
-import { formatCount } from '../utils/formatText';
+import type { Site, User } from '../types/records';
+import { formatWorkload } from '../utils/formatWorkload';
 import { useAppSelector } from './useAppSelector';
 import { useRecord } from './useRecords';
 
@@ -14,37 +14,44 @@ interface AssigneeOption {
   subtitle: string;
 }
 
-/** Active technicians with their load: the site's own first, then those of its region. */
+function getSortRank({ id, regionIds }: User, site: Site | undefined): number {
+  if (id === site?.technicianId) {
+    return 0;
+  }
+  return site && regionIds.includes(site.regionId) ? 1 : 2;
+}
+
+function buildOption(
+  { technician, workload }: TechnicianWorkload,
+  site: Site | undefined,
+): AssigneeOption {
+  const details = [
+    technician.id === site?.technicianId && "Site's technician",
+    formatWorkload(workload),
+    workload.isOverloaded && 'Overloaded',
+  ];
+  return {
+    value: technician.id,
+    label: technician.name,
+    subtitle: details.filter(Boolean).join(' · '),
+  };
+}
+
+/** Active technicians with their load for 7 days: the site's own first, then those of its region. */
 export function useAssigneeOptions(
   siteId: string | null | undefined,
 ): AssigneeOption[] {
   const site = useRecord('site', siteId);
-  const technicians = useAppSelector(selectActiveTechnicians);
-  const tickets = useAppSelector(selectUnresolvedTicketsByAssignee);
-  const tasks = useAppSelector(selectUnfinishedTasksByAssignee);
-  const siteTechnicianId = site?.technicianId;
-  const regionId = site?.regionId;
-
-  return useMemo(() => {
-    const rankedOptions = technicians.map(({ id, name, regionIds }) => {
-      const ticketCount = formatCount(tickets.get(id)?.length ?? 0, 'ticket');
-      const load = `${ticketCount} · ${formatCount(tasks.get(id)?.length ?? 0, 'task')}`;
-      if (id === siteTechnicianId) {
-        return {
-          rank: 0,
-          value: id,
-          label: name,
-          subtitle: `Site's technician · ${load}`,
-        };
-      }
-      const isInRegion = regionId !== undefined && regionIds.includes(regionId);
-      return {
-        rank: isInRegion ? 1 : 2,
-        value: id,
-        label: name,
-        subtitle: load,
-      };
-    });
-    return rankedOptions.sort((a, b) => a.rank - b.rank);
-  }, [technicians, tickets, tasks, siteTechnicianId, regionId]);
+  const workloads = useAppSelector(selectTechnicianWorkloads);
+  return useMemo(
+    () =>
+      [...workloads]
+        .sort(
+          (left, right) =>
+            getSortRank(left.technician, site) -
+            getSortRank(right.technician, site),
+        )
+        .map(entry => buildOption(entry, site)),
+    [workloads, site],
+  );
 }

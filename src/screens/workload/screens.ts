@@ -1,4 +1,10 @@
 import type { ScreenTable } from '../../types/routes';
 import type { WorkloadRoutes } from '../../types/routes/workload';
+import { restrictScreen } from '../organisation/components/restrictScreen';
+import { WorkloadJobsScreen } from './WorkloadJobsScreen';
+import { WorkloadScreen } from './WorkloadScreen';
 
-export const workloadScreens = {} as ScreenTable<WorkloadRoutes>;
+export const workloadScreens: ScreenTable<WorkloadRoutes> = {
+  Workload: restrictScreen(WorkloadScreen, 'supervisors'),
+  WorkloadJobs: restrictScreen(WorkloadJobsScreen, 'supervisors'),
+};

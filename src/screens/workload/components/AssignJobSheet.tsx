@@ -1,0 +1,24 @@
+import type { Job } from '../../../rules/workload';
+import { AssignTaskSheet } from '../../tasks/components/AssignTaskSheet';
+import { AssignTicketSheet } from '../../tickets/components/AssignTicketSheet';
+
+interface AssignJobSheetProps {
+  /** Null hides the sheet. */
+  job: Job | null;
+  onClose(): void;
+}
+
+export function AssignJobSheet({ job, onClose }: AssignJobSheetProps) {
+  return (
+    <>
+      <AssignTicketSheet
+        ticket={job?.kind === 'ticket' ? job.ticket : null}
+        onClose={onClose}
+      />
+      <AssignTaskSheet
+        task={job?.kind === 'task' ? job.task : null}
+        onClose={onClose}
+      />
+    </>
+  );
+}
