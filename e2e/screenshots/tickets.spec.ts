@@ -75,6 +75,10 @@ test('ticket screens, technician', async ({ openPhone }) => {
   await captureScreen(phone, 'tickets-detail-offline');
 
   await pressButton(phone, 'Photo 2, waiting to upload');
+  await pressButton(phone, 'Previous photo');
+  await expect(
+    phone.page.getByRole('img', { name: 'Photo 1' }).first(),
+  ).toBeInViewport();
   await captureScreen(phone, 'tickets-photo-viewer');
   await pressButton(phone, 'Close');
   await pressButton(phone, 'Back');
@@ -92,4 +96,29 @@ test('ticket screens, new organisation', async ({
   await pressButton(phone, 'Raise ticket');
   await pressButton(phone, 'Raise ticket');
   await captureScreen(phone, 'tickets-create-errors');
+});
+
+test('ticket screens, cleared alarm', async ({ organisation, openPhone }) => {
+  const site = await organisation.addSite();
+  const integration = await organisation.getIntegration();
+  const alarm = {
+    siteCode: site.code,
+    code: 'MAINS_FAIL',
+    severity: 'critical',
+    message:
+      'Mains failure on all three phases; the battery bank is discharging and the generator has not taken over the load',
+  } as const;
+  await integration.postAlarms([alarm]);
+  await integration.postAlarms([
+    { ...alarm, clearedAt: new Date().toISOString() },
+  ]);
+  const phone = await openPhone(organisation.admin);
+  await openTicketList(phone);
+  await expect(getVisibleText(phone, 'Alarm cleared')).toBeVisible();
+  await captureScreen(phone, 'tickets-list-alarm-cleared');
+  await openTicket(phone, 'Mains failure');
+  await captureScreen(phone, 'tickets-detail-alarm-cleared');
+  await pressButton(phone, 'More actions');
+  await pressButton(phone, 'Cancel ticket');
+  await captureScreen(phone, 'tickets-cancel');
 });

@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildPhoto, buildSite, buildTicket } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 
+jest.useFakeTimers();
+
 const site = buildSite();
 const ticket = buildTicket({ siteId: site.id });
 const photos = [

@@ -9,6 +9,8 @@ import {
 import { renderApp } from '../../../test/renderApp';
 import type { Ticket, TicketUpdate } from '../../types/records';
 
+jest.useFakeTimers();
+
 const site = buildSite({ technicianId: TECHNICIAN.id });
 const siteId = site.id;
 

@@ -8,6 +8,8 @@ import {
 } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 
+jest.useFakeTimers();
+
 const site = buildSite({ technicianId: TECHNICIAN.id });
 const siteId = site.id;
 

@@ -7,6 +7,8 @@ import {
 } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 
+jest.useFakeTimers();
+
 const site = buildSite();
 const siteId = site.id;
 

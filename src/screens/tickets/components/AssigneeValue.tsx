@@ -19,7 +19,7 @@ export function AssigneeValue({ assigneeId, abbreviated }: AssigneeValueProps) {
     <LabeledValue label="Assigned to">
       <Row gap="xs" style={styles.assignee}>
         <Avatar size="small" name={assignee.name} />
-        <Text numberOfLines={2}>
+        <Text numberOfLines={abbreviated ? 1 : 3}>
           {abbreviated ? formatShortName(assignee.name) : assignee.name}
         </Text>
       </Row>

@@ -5,10 +5,8 @@ import {
   FormText,
 } from '../../../components/form/FormFields';
 import { SEVERITY_OPTIONS } from '../../../components/SeverityPill';
-import { useRelatedRecords } from '../../../hooks/useRecords';
+import { useAssetOptions } from '../../../hooks/useAssetOptions';
 import { DUE_HOURS } from '../../../rules/tickets';
-import { compareIgnoringCase } from '../../../utils/arrays';
-import { formatAssetLabel } from '../../../utils/formatAsset';
 import type { TicketEditInput } from '../ticketForms';
 
 /** The fields that the create and edit forms share. */
@@ -18,14 +16,7 @@ export function TicketFields({ siteId }: { siteId: string | null }) {
     control,
     name: ['severity', 'assetId'],
   });
-  const assetOptions = useRelatedRecords('asset', 'siteId', siteId)
-    .filter(asset => asset.status !== 'removed' || asset.id === assetId)
-    .map(asset => ({
-      value: asset.id,
-      label: formatAssetLabel(asset),
-      subtitle: asset.make,
-    }))
-    .sort((left, right) => compareIgnoringCase(left.label, right.label));
+  const assetOptions = useAssetOptions(siteId, assetId);
 
   return (
     <>

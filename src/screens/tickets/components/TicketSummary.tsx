@@ -24,6 +24,9 @@ import { AssigneeValue } from './AssigneeValue';
 import { DueProgress } from './DueProgress';
 import { AlarmClearedBadge, TicketStatusBadge } from './TicketBadges';
 
+// The linked record is often the screen that opened this ticket.
+const POP_IF_OPEN = { pop: true };
+
 interface LinkedValueProps {
   label: string;
   value: string;
@@ -81,7 +84,9 @@ export function TicketSummary({ ticket }: { ticket: Ticket }) {
           <LinkedValue
             label="Site"
             value={formatSiteLabel(site)}
-            onPress={() => navigate('SiteDetail', { siteId: site.id })}
+            onPress={() =>
+              navigate('SiteDetail', { siteId: site.id }, POP_IF_OPEN)
+            }
           />
         ) : (
           <LabeledValue label="Site" value={formatSiteLabel(site)} />
@@ -91,14 +96,18 @@ export function TicketSummary({ ticket }: { ticket: Ticket }) {
           <LinkedValue
             label="Alarm"
             value={alarm.code}
-            onPress={() => navigate('AlarmDetail', { alarmId: alarm.id })}
+            onPress={() =>
+              navigate('AlarmDetail', { alarmId: alarm.id }, POP_IF_OPEN)
+            }
           />
         )}
         {asset && (
           <LinkedValue
             label="Asset"
             value={formatAssetLabel(asset)}
-            onPress={() => navigate('AssetDetail', { assetId: asset.id })}
+            onPress={() =>
+              navigate('AssetDetail', { assetId: asset.id }, POP_IF_OPEN)
+            }
           />
         )}
       </Grid>
