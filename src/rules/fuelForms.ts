@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { Site } from '../types/records';
+import { UserFacingError } from '../utils/errors';
 import {
   choiceField,
   numberField,
@@ -6,6 +8,8 @@ import {
   requiredTextField,
 } from './formFields';
 
+/** A higher voltage, of either polarity, is saved and flagged. */
+export const MAX_PLAUSIBLE_BATTERY_V = 70;
 const MAX_FILL_LITRES = 1_000_000;
 const MAX_HOUR_METER = 10_000_000;
 const MAX_MEASURE_VALUE = 1e12;
@@ -56,3 +60,12 @@ export const readingSchema = z
 export const rejectionSchema = z.object({
   reason: requiredTextField('Say why you are rejecting it'),
 });
+
+/** The chosen site can be deleted or reassigned while the form is open. */
+export function assertSiteAvailable(site: Site | undefined): void {
+  if (site === undefined) {
+    throw new UserFacingError(
+      'That site is no longer available. Choose another.',
+    );
+  }
+}

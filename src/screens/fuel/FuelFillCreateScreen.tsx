@@ -9,12 +9,11 @@ import { useFieldLocation } from '../../hooks/useFieldLocation';
 import { useRecord, useRelatedRecords } from '../../hooks/useRecords';
 import { getDistanceM } from '../../rules/distance';
 import { findPreviousHourMeter } from '../../rules/fillChecks';
-import { fillSchema } from '../../rules/fuelForms';
+import { assertSiteAvailable, fillSchema } from '../../rules/fuelForms';
 import { hasTank } from '../../rules/tank';
 import type { Position } from '../../services/types';
 import type { Site } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
-import { UserFacingError } from '../../utils/errors';
 import { formatLitres } from '../../utils/formatText';
 import { FillFiguresCard } from './components/FillFiguresCard';
 import { getFillWarnings, type FillWarnings } from './fillWarnings';
@@ -81,11 +80,7 @@ export function FuelFillCreateScreen({
   const saveFill = () =>
     form.submit(
       async values => {
-        if (site === undefined) {
-          throw new UserFacingError(
-            'That site is no longer available. Choose another.',
-          );
-        }
+        assertSiteAvailable(site);
         const position = await form.requirePosition(location);
         return (await confirmWarnings(position))
           ? {

@@ -6,10 +6,9 @@ import { Card, useToast } from '../../components/ui';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFieldLocation } from '../../hooks/useFieldLocation';
 import { useRecord, useRelatedRecords } from '../../hooks/useRecords';
-import { readingSchema } from '../../rules/fuelForms';
+import { assertSiteAvailable, readingSchema } from '../../rules/fuelForms';
 import type { ScreenProps } from '../../types/routes';
 import { compareIgnoringCase } from '../../utils/arrays';
-import { UserFacingError } from '../../utils/errors';
 import { formatAssetLabel } from '../../utils/formatAsset';
 import { formatSiteLabel } from '../../utils/formatSite';
 import { ReadingValuesCard } from './components/ReadingValuesCard';
@@ -45,11 +44,7 @@ export function ReadingCreateScreen({
   const saveReading = () =>
     form.submit(
       async values => {
-        if (site === undefined) {
-          throw new UserFacingError(
-            'That site is no longer available. Choose another.',
-          );
-        }
+        assertSiteAvailable(site);
         // The asset may have been chosen for another site.
         const asset = assetOptions.find(
           ({ value }) => value === values.assetId,

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Users from 'lucide-react-native/icons/users';
@@ -39,8 +39,12 @@ const QueueCard = memo(function QueueCard({
 }) {
   const navigation = useNavigation();
   const canDecide = useCanDecide();
+  const { name, params } = getDetailRoute(record);
   return (
-    <Card gap="sm" onPress={() => navigation.navigate(getDetailRoute(record))}>
+    <Card
+      gap="sm"
+      onPress={() => navigation.dispatch(StackActions.push(name, params))}
+    >
       <ListRow
         compact
         chevron

@@ -51,6 +51,11 @@ function describeEvaluatedCheck(check: FillCheck, fill: FuelFill): Wording {
   const tolerance = check.tolerance ?? 0;
   const hasPassed = check.outcome === 'passed';
   const litres = formatLitres(fill.litres, 1);
+  // Computed from whole litres, so that the displayed figures add up.
+  const lowerLimitLitres = Math.max(
+    0,
+    Math.round(expected) - Math.round(tolerance),
+  );
   const describeOutcome = (passedSummary: string): Wording => ({
     summary: hasPassed ? passedSummary : describeFillFlag(check.code, fill),
   });
@@ -89,13 +94,13 @@ function describeEvaluatedCheck(check: FillCheck, fill: FuelFill): Wording {
         burnRateLph = 0,
       } = check.operands;
       return {
-        summary: `Level before ${formatLitres(observed)}, expected ${formatLitres(Math.max(0, expected - tolerance))} or more`,
+        summary: `Level before ${formatLitres(observed)}, expected ${formatLitres(lowerLimitLitres)} or more`,
         arithmetic: `${formatLitres(previousLevelLitres)} after the previous fill − ${formatHours(runHours)} × ${formatBurnRate(burnRateLph)} = ${formatLitres(expected)}, less ${formatLitres(tolerance)} allowed`,
       };
     }
     case 'sensor_mismatch':
       return {
-        summary: `Sensor rise ${formatLitres(observed)}, expected ${formatLitres(Math.max(0, expected - tolerance))} or more`,
+        summary: `Sensor rise ${formatLitres(observed)}, expected ${formatLitres(lowerLimitLitres)} or more`,
         arithmetic: `${litres} recorded − ${formatLitres(tolerance)} allowed for sensor error`,
       };
     case 'location_mocked':

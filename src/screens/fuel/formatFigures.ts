@@ -44,7 +44,11 @@ export function formatDaysLeft(daysLeft: number): string {
 export function getTankTone(
   tank: TankStatus,
 ): Extract<Tone, 'critical' | 'major' | 'success'> {
-  if (tank.daysLeft !== null && tank.daysLeft <= URGENT_REFUEL_DAYS) {
+  // Rounded as in the label, so that equal labels have equal colours.
+  if (
+    tank.daysLeft !== null &&
+    Math.round(tank.daysLeft) <= URGENT_REFUEL_DAYS
+  ) {
     return 'critical';
   }
   return needsRefuelSoon(tank) ? 'major' : 'success';

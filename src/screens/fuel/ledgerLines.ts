@@ -109,18 +109,18 @@ export function describeAuditOutcome({ ledger }: FuelAudit): AuditOutcome {
       message: MISSING_INPUT_MESSAGES[missingInput ?? 'no_burn_rate'],
     };
   }
-  const allowance = `the ${formatLitres(result.toleranceLitres)} allowed for gauge, delivery and burn rate error`;
+  const allowance = `the ${formatLitres(result.toleranceLitres, 1)} allowed for gauge, delivery and burn rate error`;
   if (result.isFinding) {
     return {
       tone: 'critical',
-      title: `${formatLitres(result.unexplainedLitres)} unexplained`,
+      title: `${formatLitres(result.unexplainedLitres, 1)} unexplained`,
       message: `That is more than ${allowance}.`,
     };
   }
   if (-result.unexplainedLitres > result.toleranceLitres) {
     return {
       tone: 'major',
-      title: `${formatLitres(-result.unexplainedLitres)} more than expected`,
+      title: `${formatLitres(-result.unexplainedLitres, 1)} more than expected`,
       message:
         'No fuel is missing. A fill may be unrecorded or unapproved, or the burn rate may be set too high.',
     };

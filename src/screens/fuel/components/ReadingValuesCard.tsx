@@ -3,7 +3,10 @@ import type { z } from 'zod';
 import { FormNumber } from '../../../components/form/FormFields';
 import { Card, Text } from '../../../components/ui';
 import { useRecord } from '../../../hooks/useRecords';
-import type { readingSchema } from '../../../rules/fuelForms';
+import {
+  MAX_PLAUSIBLE_BATTERY_V,
+  type readingSchema,
+} from '../../../rules/fuelForms';
 import { hasTank } from '../../../rules/tank';
 import type { Site } from '../../../types/records';
 import { parseNumberOrNull } from '../parseNumberOrNull';
@@ -16,7 +19,6 @@ interface ReadingValuesCardProps {
   site: Site | undefined;
 }
 
-const MAX_BATTERY_V = 70;
 const REVIEW_ADVICE = 'Check it, or save the reading for review.';
 
 export function ReadingValuesCard({ control, site }: ReadingValuesCardProps) {
@@ -65,7 +67,7 @@ export function ReadingValuesCard({ control, site }: ReadingValuesCardProps) {
         suffix="V"
         format="signed"
         warning={
-          Math.abs(batteryV) > MAX_BATTERY_V &&
+          Math.abs(batteryV) > MAX_PLAUSIBLE_BATTERY_V &&
           `This is unusually high. ${REVIEW_ADVICE}`
         }
       />

@@ -52,7 +52,7 @@ function LedgerRow({ line }: { line: LedgerLine }) {
           style={[styles.amount, isExcluded && styles.excludedAmount]}
         >
           {OPERATORS[line.kind]}
-          {formatLitres(line.litres)}
+          {formatLitres(line.litres, 1)}
         </Text>
       </Row>
     </>

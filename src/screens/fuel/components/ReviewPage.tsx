@@ -8,7 +8,6 @@ import { useState, type ReactNode } from 'react';
 import { RecordSyncNotice } from '../../../components/sync/RecordSyncStatus';
 import {
   ActionSheet,
-  Button,
   IconButton,
   Notice,
   StackPage,
@@ -20,6 +19,7 @@ import { buildApproval } from '../../../rules/validation';
 import type { ValidatedRecord } from '../../../types/fuel';
 import { formatRecordSite } from '../formatFigures';
 import { useReview } from '../useReview';
+import { DecisionButtons } from './DecisionButtons';
 import { RejectSheet } from './RejectSheet';
 
 interface ReviewPageProps {
@@ -106,19 +106,11 @@ export function ReviewPage({
         actions={
           review.isInQueue &&
           review.canDecide && (
-            <>
-              <Button
-                variant="destructive"
-                label="Reject"
-                disabled={isSubmitting}
-                onPress={openRejectSheet}
-              />
-              <Button
-                label="Approve"
-                loading={isSubmitting}
-                onPress={approveRecord}
-              />
-            </>
+            <DecisionButtons
+              isApproving={isSubmitting}
+              onApprove={approveRecord}
+              onReject={openRejectSheet}
+            />
           )
         }
       >
