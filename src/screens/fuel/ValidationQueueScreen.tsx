@@ -32,11 +32,7 @@ import { useCanDecide } from './useReview';
 
 const TITLE = 'To validate';
 
-const QueueCard = memo(function QueueCard({
-  record,
-}: {
-  record: ValidatedRecord;
-}) {
+const QueueCard = memo(({ record }: { record: ValidatedRecord }) => {
   const navigation = useNavigation();
   const canDecide = useCanDecide();
   const { name, params } = getDetailRoute(record);

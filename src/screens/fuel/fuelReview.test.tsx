@@ -42,9 +42,14 @@ test('approving an entry opens the next one', async () => {
 });
 
 test('the decision buttons of an entry start disabled, against a double tap', async () => {
-  await renderApp({ records, route: FILL_ROUTE });
+  const { user } = await renderApp({
+    records,
+    route: { name: 'ValidationQueue' },
+  });
 
-  expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  await user.press(await findButton(/^Fuel fill, 300 L/));
+
+  expect(await screen.findByRole('button', { name: 'Approve' })).toBeDisabled();
 });
 
 test('a rejection needs a reason', async () => {

@@ -30,10 +30,7 @@ interface FillRowProps {
   showsSite?: boolean;
 }
 
-export const FillRow = memo(function FillRow({
-  fill,
-  showsSite,
-}: FillRowProps) {
+export const FillRow = memo(({ fill, showsSite }: FillRowProps) => {
   const navigation = useNavigation();
   const isInReplica = useRecord('fuelFill', fill.id) !== undefined;
   return (
