@@ -15,6 +15,7 @@ import { ticketScreens } from '../screens/tickets/screens';
 import { workloadScreens } from '../screens/workload/screens';
 import { NotificationBanner } from '../screens/notifications/components/NotificationBanner';
 import type { FeatureRoutes, RootRoutes, ScreenTable } from '../types/routes';
+import { returnToOpenScreens } from './returnToOpenScreens';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -48,7 +49,10 @@ function getScreenId({ params }: { params?: object }): string {
 export function MainNavigator() {
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        UNSTABLE_router={returnToOpenScreens}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {screenEntries.map(([name, component]) => (
           <Stack.Screen

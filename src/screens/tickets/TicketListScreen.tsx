@@ -110,6 +110,7 @@ export function TicketListScreen({
           <SyncBanner />
           {isSearching && (
             <SearchField
+              autoFocus
               placeholder="Search by number or title"
               value={list.query}
               onChangeText={list.setQuery}

@@ -13,6 +13,7 @@ interface SearchFieldProps {
   onChangeText(text: string): void;
   placeholder: string;
   accessibilityLabel?: string;
+  autoFocus?: boolean;
   /** A control beside the field, such as a sort button. */
   action?: ReactNode;
 }
@@ -22,6 +23,7 @@ export function SearchField({
   onChangeText,
   placeholder,
   accessibilityLabel = placeholder,
+  autoFocus,
   action,
 }: SearchFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
@@ -34,6 +36,7 @@ export function SearchField({
           aria-label={accessibilityLabel}
           autoCapitalize="none"
           autoCorrect={false}
+          autoFocus={autoFocus}
           enterKeyHint="search"
           placeholder={placeholder}
           value={value}

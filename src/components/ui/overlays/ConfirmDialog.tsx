@@ -2,6 +2,7 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useRef,
   useState,
   type ReactNode,
@@ -83,28 +84,43 @@ export function ConfirmDialog({
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
-const ConfirmContext = createContext<Confirm | null>(null);
+interface ConfirmRequest {
+  options: ConfirmOptions;
+  resolve(isConfirmed: boolean): void;
+}
+
+/** Shows a request, and returns the function that withdraws it. */
+type ShowRequest = (request: ConfirmRequest) => () => void;
+
+const ConfirmContext = createContext<ShowRequest | null>(null);
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [options, setOptions] = useState<ConfirmOptions | null>(null);
-  const resolveRef = useRef<((isConfirmed: boolean) => void) | null>(null);
+  const openRequest = useRef<ConfirmRequest | null>(null);
 
-  const confirm = useCallback<Confirm>(nextOptions => {
-    // A newer request cancels the open one, so a double tap cannot confirm twice.
-    resolveRef.current?.(false);
-    setOptions(nextOptions);
-    return new Promise(resolve => {
-      resolveRef.current = resolve;
-    });
+  const closeDialog = useCallback((isConfirmed: boolean) => {
+    setOptions(null);
+    openRequest.current?.resolve(isConfirmed);
+    openRequest.current = null;
   }, []);
 
-  function closeDialog(isConfirmed: boolean): void {
-    setOptions(null);
-    resolveRef.current?.(isConfirmed);
-  }
+  const showRequest = useCallback<ShowRequest>(
+    request => {
+      // A newer request cancels the open one, so a double tap cannot confirm twice.
+      closeDialog(false);
+      openRequest.current = request;
+      setOptions(request.options);
+      return () => {
+        if (openRequest.current === request) {
+          closeDialog(false);
+        }
+      };
+    },
+    [closeDialog],
+  );
 
   return (
-    <ConfirmContext.Provider value={confirm}>
+    <ConfirmContext.Provider value={showRequest}>
       {children}
       {options && (
         <ConfirmDialog
@@ -118,12 +134,21 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   );
 }
 
+/** An open dialog is cancelled when the calling component unmounts. */
 export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
-  if (confirm === null) {
+  const showRequest = useContext(ConfirmContext);
+  if (showRequest === null) {
     throw new Error('useConfirm requires a KitProvider');
   }
-  return confirm;
+  const withdrawRequest = useRef<() => void>(undefined);
+  useEffect(() => () => withdrawRequest.current?.(), []);
+  return useCallback(
+    options =>
+      new Promise(resolve => {
+        withdrawRequest.current = showRequest({ options, resolve });
+      }),
+    [showRequest],
+  );
 }
 
 const styles = StyleSheet.create({

@@ -162,6 +162,15 @@ describe('useConfirm', () => {
     expect(await screen.findByText(`Confirmed: ${expected}`)).toBeOnTheScreen();
   });
 
+  test('closes the dialog when its screen unmounts', async () => {
+    await renderOpenSheet();
+    await pressButton('Remove');
+
+    screen.rerender(<Text>Another screen</Text>);
+
+    expect(screen.queryByText('Discard the note?')).toBeNull();
+  });
+
   androidTest(
     'the back button cancels the dialog and leaves the sheet below it open',
     async () => {

@@ -24,9 +24,6 @@ import { AssigneeValue } from './AssigneeValue';
 import { DueProgress } from './DueProgress';
 import { AlarmClearedBadge, TicketStatusBadge } from './TicketBadges';
 
-// The linked record is often the screen that opened this ticket.
-const POP_IF_OPEN = { pop: true };
-
 interface LinkedValueProps {
   label: string;
   value: string;
@@ -84,9 +81,7 @@ export function TicketSummary({ ticket }: { ticket: Ticket }) {
           <LinkedValue
             label="Site"
             value={formatSiteLabel(site)}
-            onPress={() =>
-              navigate('SiteDetail', { siteId: site.id }, POP_IF_OPEN)
-            }
+            onPress={() => navigate('SiteDetail', { siteId: site.id })}
           />
         ) : (
           <LabeledValue label="Site" value={formatSiteLabel(site)} />
@@ -96,18 +91,14 @@ export function TicketSummary({ ticket }: { ticket: Ticket }) {
           <LinkedValue
             label="Alarm"
             value={alarm.code}
-            onPress={() =>
-              navigate('AlarmDetail', { alarmId: alarm.id }, POP_IF_OPEN)
-            }
+            onPress={() => navigate('AlarmDetail', { alarmId: alarm.id })}
           />
         )}
         {asset && (
           <LinkedValue
             label="Asset"
             value={formatAssetLabel(asset)}
-            onPress={() =>
-              navigate('AssetDetail', { assetId: asset.id }, POP_IF_OPEN)
-            }
+            onPress={() => navigate('AssetDetail', { assetId: asset.id })}
           />
         )}
       </Grid>
