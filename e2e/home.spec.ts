@@ -120,9 +120,18 @@ test.describe('a tile opens a list of as many records as it counts', () => {
 
     const assignment = { siteId: site.id, assigneeId: technician.id };
     await addTicket(admin, assignment);
-    await addTicket(admin, assignment, {
-      occurredAt: new Date(Date.now() - 5 * HOUR_MS).toISOString(),
-    });
+    await admin.api.sendMutation(
+      'ticket.create',
+      {
+        ...assignment,
+        id: randomUUID(),
+        title: 'Overdue repair',
+        severity: 'critical',
+      },
+      {
+        occurredAt: new Date(Date.now() - 5 * HOUR_MS).toISOString(),
+      },
+    );
     await startTicket(technician, await addTicket(admin, assignment));
 
     const templateId = randomUUID();

@@ -30,7 +30,11 @@ test('acceptance check 3: an assignment notifies the technician and sets the sta
     technicianPhone.page.getByRole('heading', { name: /^Ticket #\d+$/ }),
   ).toBeVisible();
   await expect(getVisibleText(technicianPhone, 'Assigned')).toBeVisible();
-  await expect(getVisibleText(supervisorPhone, 'Assigned')).toBeVisible();
+  await expect(
+    supervisorPhone.page.getByRole('button', {
+      name: '#1 · TWR-0142 Assigned',
+    }),
+  ).toBeVisible();
   expect(await organisation.admin.api.listRecords('ticket')).toMatchObject([
     { status: 'assigned', assigneeId: technician.id },
   ]);

@@ -1,6 +1,12 @@
 import { expect, test } from './support/fixtures';
 import { openMenuEntry, queueRefusedSite } from './support/home';
-import { getVisibleText, pressButton } from './support/tickets';
+import {
+  addTicket,
+  getVisibleText,
+  openTicket,
+  pressButton,
+  takePhoto,
+} from './support/tickets';
 
 test('a refused site is edited and sent from the sync queue', async ({
   organisation,
@@ -59,4 +65,35 @@ test('a form interrupted by a restart reopens from Drafts', async ({
   await expect(page.getByLabel('Site code', { exact: true })).toHaveValue(
     'TWR-0150',
   );
+});
+
+test('a refused update keeps its text and photo readable', async ({
+  organisation,
+  openPhone,
+}) => {
+  const site = await organisation.addSite();
+  const ticketId = await addTicket(organisation.admin, { siteId: site.id });
+  const phone = await openPhone(organisation.admin);
+  const { page } = phone;
+  await openTicket(phone);
+  await phone.setOffline(true);
+  await pressButton(phone, 'Add update');
+  await page
+    .getByLabel('Update', { exact: true })
+    .fill('Starter battery at 9.8 V');
+  await takePhoto(phone);
+  await pressButton(phone, 'Save update');
+  await page.getByRole('heading', { name: 'Timeline' }).waitFor();
+  await pressButton(phone, 'Back');
+  await organisation.admin.api.sendMutation('ticket.delete', { id: ticketId });
+  await phone.setOffline(false);
+  await pressButton(phone, '1 change could not be sent');
+
+  await page.getByRole('button', { name: /^Update ticket/ }).click();
+
+  await expect(getVisibleText(phone, 'Starter battery at 9.8 V')).toBeVisible();
+  await pressButton(phone, 'Photo 1');
+  await expect(
+    page.getByRole('img', { name: 'Photo 1' }).first(),
+  ).toBeVisible();
 });

@@ -23,11 +23,13 @@ test('Home, More and the sync queue, technician', async ({ openPhone }) => {
   await phone.setOffline(true);
   await pressButton(phone, 'Start work');
   await pressButton(phone, 'Back');
+  await expect(page.getByRole('status')).toBeHidden();
+  await captureScreen(phone, 'home-technician-offline');
   await page
     .getByRole('button', { name: /^View all/ })
     .or(page.getByText('No site is at risk'))
     .scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'home-technician-offline');
+  await captureScreen(phone, 'home-technician-counts');
   await page.getByRole('tab', { name: 'More' }).click();
   await captureScreen(phone, 'home-more-technician');
   await openMenuEntry(page, 'Sync queue');
@@ -44,6 +46,7 @@ test('an empty organisation and a refused change', async ({
   await page.getByText('Get set up').waitFor();
   await captureScreen(phone, 'home-setup');
   await queueRefusedSite(phone, organisation);
+  await expect(page.getByRole('status')).toBeHidden();
   await captureScreen(phone, 'home-sync-queue-failed');
   await page.getByRole('button', { name: /^Add site/ }).click();
   await page.getByText('What you entered').waitFor();
@@ -63,6 +66,7 @@ test('an empty organisation and a refused change', async ({
   ]);
   await page.getByRole('alert').waitFor();
   await captureScreen(phone, 'home-notification-banner');
+  await pressButton(phone, 'Dismiss');
   await openMenuEntry(page, 'Drafts');
   await page.getByRole('button', { name: /^New site/ }).waitFor();
   await captureScreen(phone, 'home-drafts');
@@ -101,7 +105,7 @@ test('the first download, slow and then failed', async ({
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
   await captureScreen(phone, 'home-loading');
   failDownload();
-  await page.getByText('Your sites are not downloaded yet').waitFor();
+  await page.getByText('Your sites could not be loaded').waitFor();
   await captureScreen(phone, 'home-download-failed');
 });
 
@@ -116,4 +120,21 @@ test('storage that cannot be read', async ({ openPhone }) => {
   await phone.restart();
   await phone.page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(phone, 'home-storage-failed');
+});
+
+test('a render error', async ({ organisation, openPhone }) => {
+  const phone = await openPhone();
+  // Home throws on a user without a name.
+  await phone.page.route('**/changes*', async route => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll(
+      `"${organisation.admin.name}"`,
+      'null',
+    );
+    await route.fulfill({ response, body });
+  });
+  await phone.signIn(organisation.admin);
+  await phone.page.getByRole('button', { name: 'Back to Home' }).waitFor();
+  await captureScreen(phone, 'home-recovery');
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
 });

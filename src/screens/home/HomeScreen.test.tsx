@@ -62,7 +62,7 @@ it('recovers from a failed first download with "Try again"', async () => {
     await app.runtime.signIn(SUPERVISOR.email, TEST_PASSWORD);
     await app.waitUntilIdle();
   });
-  await screen.findByText('Your sites are not downloaded yet');
+  await screen.findByText('Your sites could not be loaded');
 
   await user.press(await findButton('Try again'));
 

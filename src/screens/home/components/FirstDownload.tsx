@@ -2,7 +2,6 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {
-  Button,
   Card,
   Column,
   EmptyState,
@@ -46,19 +45,17 @@ export function FirstDownload() {
     <EmptyState
       icon={isOnline ? CloudAlert : CloudOff}
       tone="major"
-      title="Your sites are not downloaded yet"
+      title="Your sites could not be loaded"
       message={
         isOnline && pullError
           ? pullError
           : 'Connect once to download them. After that, you can work offline.'
       }
-    >
-      <Button
-        label="Try again"
-        icon={RefreshCw}
-        loading={refreshing}
-        onPress={onRefresh}
-      />
-    </EmptyState>
+      action={{
+        label: refreshing ? 'Trying…' : 'Try again',
+        icon: RefreshCw,
+        onPress: onRefresh,
+      }}
+    />
   );
 }

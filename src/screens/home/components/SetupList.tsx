@@ -44,7 +44,7 @@ const STEPS: SetupStep[] = [
   {
     name: 'technician',
     title: 'Invite a technician',
-    subtitle: 'They join with a code on their own phone',
+    subtitle: 'They join with a code',
     icon: UserPlus,
     open: navigation => navigation.navigate('MemberInvite'),
   },
@@ -58,7 +58,7 @@ const STEPS: SetupStep[] = [
   {
     name: 'monitoring',
     title: 'Connect monitoring',
-    subtitle: 'Send in alarms and readings with an API key',
+    subtitle: 'An API key for alarms and readings',
     icon: PlugZap,
     requiresAdmin: true,
     open: navigation => navigation.navigate('ApiKeyList'),
