@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   enterFill,
   getButton,
@@ -7,11 +7,17 @@ import {
   openFillForm,
 } from '../support/fuel';
 import { openMenuEntry } from '../support/home';
+import type { Phone } from '../support/phone';
 import { openSite } from '../support/sites';
 import { captureScreen, SEED_LOGINS } from './support/capture';
 
 function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate(element => element.scrollIntoView());
+}
+
+async function captureReview(phone: Phone, name: string): Promise<void> {
+  await expect(getButton(phone.page, 'Approve')).toBeEnabled();
+  await captureScreen(phone, name);
 }
 
 test('fuel tab', async ({ openPhone }) => {
@@ -49,7 +55,7 @@ test('fuel validation', async ({ openPhone }) => {
   await captureScreen(phone, 'fuel-queue');
   await shortFill.click();
   await page.getByRole('img', { name: 'The sensor went' }).waitFor();
-  await captureScreen(phone, 'fuel-review');
+  await captureReview(phone, 'fuel-review');
   await scrollToTop(page.getByRole('heading', { name: 'Checks' }));
   await captureScreen(phone, 'fuel-review-checks');
   await getButton(page, 'Reject').click();
@@ -61,13 +67,13 @@ test('fuel validation', async ({ openPhone }) => {
   await phone.setOffline(true);
   await shortFill.click();
   await page.getByText('Connect to see the sensor').waitFor();
-  await captureScreen(phone, 'fuel-review-offline');
+  await captureReview(phone, 'fuel-review-offline');
   await getButton(page, 'Back').click();
   await page
     .getByRole('button', { name: /^Reading/ })
     .first()
     .click();
-  await captureScreen(phone, 'fuel-review-reading');
+  await captureReview(phone, 'fuel-review-reading');
 });
 
 test('fuel planning and losses', async ({ openPhone }) => {

@@ -11,7 +11,7 @@ import {
 /** A higher voltage, of either polarity, is saved and flagged. */
 export const MAX_PLAUSIBLE_BATTERY_V = 70;
 const MAX_FILL_LITRES = 1_000_000;
-const MAX_HOUR_METER = 10_000_000;
+export const MAX_HOUR_METER = 10_000_000;
 const MAX_MEASURE_VALUE = 1e12;
 const LEVEL_RANGE = { min: 0, max: 100 };
 

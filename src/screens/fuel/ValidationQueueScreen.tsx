@@ -32,7 +32,11 @@ import { useCanDecide } from './useReview';
 
 const TITLE = 'To validate';
 
-const QueueCard = memo(({ record }: { record: ValidatedRecord }) => {
+const QueueCard = memo(function QueueCardContent({
+  record,
+}: {
+  record: ValidatedRecord;
+}) {
   const navigation = useNavigation();
   const canDecide = useCanDecide();
   const { name, params } = getDetailRoute(record);

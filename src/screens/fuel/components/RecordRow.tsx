@@ -30,7 +30,10 @@ interface FillRowProps {
   showsSite?: boolean;
 }
 
-export const FillRow = memo(({ fill, showsSite }: FillRowProps) => {
+export const FillRow = memo(function FillRowContent({
+  fill,
+  showsSite,
+}: FillRowProps) {
   const navigation = useNavigation();
   const isInReplica = useRecord('fuelFill', fill.id) !== undefined;
   return (
