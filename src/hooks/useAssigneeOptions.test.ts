@@ -67,6 +67,17 @@ test("each option shows the person's unfinished work of the next 7 days", async 
   ]);
 });
 
+test('a technician with a pending invitation is labelled', async () => {
+  const invitee = buildUser({ isInvitationPending: true });
+  const site = buildSite();
+
+  const options = await listOptions(site.id, { site: [site], user: [invitee] });
+
+  expect(options.at(-1)?.subtitle).toBe(
+    '0 tickets · 0 tasks · Not signed in yet',
+  );
+});
+
 test('a deactivated technician is not offered', async () => {
   const formerTechnician = buildUser({ active: false });
   const site = buildSite({ technicianId: formerTechnician.id });

@@ -29,6 +29,7 @@ function buildOption(
     technician.id === site?.technicianId && "Site's technician",
     formatWorkload(workload),
     workload.isOverloaded && 'Overloaded',
+    technician.isInvitationPending && 'Not signed in yet',
   ];
   return {
     value: technician.id,

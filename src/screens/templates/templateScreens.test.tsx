@@ -90,6 +90,15 @@ test('a removed item is not saved', async () => {
   expect((await saveTemplate())?.items).toEqual([voltageItem]);
 });
 
+test('leaving after a reorder asks what to do with the change', async () => {
+  const { press } = await openEditor();
+  await press('Move up: Voltage');
+
+  await press('Close');
+
+  expect(await screen.findByText('Keep as draft')).toBeOnTheScreen();
+});
+
 test('a rename makes no new version', async () => {
   const { saveTemplate } = await openEditor();
 

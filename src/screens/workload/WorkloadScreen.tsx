@@ -60,8 +60,13 @@ export function WorkloadScreen({ navigation }: ScreenProps<'Workload'>) {
     search: searchWorkloads,
     emptyFilters: {},
   });
-  const [selection, setSelection] = useState(() => getInitialSelection(team));
+  const [selection, setSelection] = useState<DaySelection | null>();
   const [jobToAssign, setJobToAssign] = useState<Job | null>(null);
+
+  // Chosen once, so that a later change of order does not expand another card.
+  if (selection === undefined && !isLoading) {
+    setSelection(getInitialSelection(team));
+  }
 
   const renderItem = useCallback(
     (entry: TechnicianWorkload) => (

@@ -3,6 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import type { FieldErrors } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -12,6 +13,7 @@ import {
   ListRow,
   Row,
 } from '../../../components/ui';
+import { spacing } from '../../../theme';
 import { isDeepEqual } from '../../../utils/objects';
 import { formatItemSummary } from '../itemDisplay';
 import type { ItemInput } from '../templateForm';
@@ -43,7 +45,7 @@ function ItemCardContent({
   const label = item.label.trim() || 'New item';
   return (
     <Card gap="sm">
-      <Row gap="none">
+      <Row gap="none" style={styles.header}>
         <Column fill>
           <ListRow
             compact
@@ -95,3 +97,5 @@ function ItemCardContent({
 
 // The form clones its values on each change, so props are compared by value.
 export const ItemCard = memo(ItemCardContent, isDeepEqual);
+
+const styles = StyleSheet.create({ header: { marginRight: -spacing.md } });
