@@ -84,9 +84,9 @@ test('older cleared alarms load page by page', async ({
       await button.click({ timeout: 1000 });
     }
     await expect(page.getByText('No older alarms')).toBeVisible({
-      timeout: 1000,
+      timeout: 200,
     });
-  }).toPass();
+  }).toPass({ intervals: [0] });
 
   await expect(page.getByText(/^FAULT_\d+$/)).toHaveCount(60);
 });

@@ -61,7 +61,7 @@ test('site screens, long name', async ({ organisation, openPhone }) => {
 test('alarm screens', async ({ openPhone }) => {
   const phone = await openPhone(SEED_LOGINS.admin);
   const { page } = phone;
-  await page.getByRole('button', { name: /^Major: [1-9]/ }).click();
+  await page.getByRole('button', { name: /^Major alarms: [1-9]/ }).click();
   await page.getByRole('button', { name: 'Severity: Major' }).click();
   await page.getByRole('radio', { name: 'All' }).click();
   await captureScreen(phone, 'alarms-list');

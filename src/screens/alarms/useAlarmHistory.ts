@@ -17,6 +17,9 @@ interface AlarmHistory {
   loadMore(): void;
 }
 
+/** The site page is not virtualised, and an unstable sensor can clear hundreds of alarms a day. */
+const PAGE_SIZE = 10;
+
 function compareClearTimes(left: Alarm, right: Alarm): number {
   return compareTimestamps(
     right.clearedAt ?? right.raisedAt,
@@ -33,7 +36,8 @@ export function useAlarmHistory(scope: AlarmHistoryScope): AlarmHistory {
     'siteId' in scope ? scope.siteId : scope.assetId,
   );
   const [loadedAlarms, setLoadedAlarms] = useState<Alarm[]>([]);
-  const [hasMore, setHasMore] = useState(true);
+  const [hasMorePages, setHasMorePages] = useState(true);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const localIds = new Set(localAlarms.map(alarm => alarm.id));
 
   async function loadPage(cursor: Alarm | undefined): Promise<void> {
@@ -42,19 +46,27 @@ export function useAlarmHistory(scope: AlarmHistoryScope): AlarmHistory {
       http.GET('/alarms/history', { params: { query } }),
     );
     setLoadedAlarms(previous => [...previous, ...page.alarms]);
-    setHasMore(page.hasMore);
+    setHasMorePages(page.hasMore);
     if (page.hasMore && page.alarms.every(alarm => localIds.has(alarm.id))) {
       await loadPage(page.alarms.at(-1));
     }
   }
 
-  const action = useAsyncAction(() => loadPage(loadedAlarms.at(-1)));
+  const alarms = [
+    ...localAlarms.filter(alarm => !isAlarmOpen(alarm)),
+    ...loadedAlarms.filter(alarm => !localIds.has(alarm.id)),
+  ].sort(compareClearTimes);
+  const hasHiddenAlarms = alarms.length > visibleCount;
+
+  const action = useAsyncAction(async () => {
+    if (!hasHiddenAlarms) {
+      await loadPage(loadedAlarms.at(-1));
+    }
+    setVisibleCount(visibleCount + PAGE_SIZE);
+  });
   return {
-    alarms: [
-      ...localAlarms.filter(alarm => !isAlarmOpen(alarm)),
-      ...loadedAlarms.filter(alarm => !localIds.has(alarm.id)),
-    ].sort(compareClearTimes),
-    hasMore,
+    alarms: alarms.slice(0, visibleCount),
+    hasMore: hasHiddenAlarms || hasMorePages,
     isLoading: action.isRunning,
     error: action.isOffline ? 'Connect to see older alarms' : action.error,
     loadMore: action.run,

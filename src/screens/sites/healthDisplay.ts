@@ -31,7 +31,10 @@ export function formatDeductions({ deductions }: Health): string {
     return 'No open alarms';
   }
   return deductions
-    .map(deduction => `−${deduction.points} ${formatDeductionCause(deduction)}`)
+    .map(
+      deduction =>
+        `−${deduction.points}\u00a0${formatDeductionCause(deduction)}`,
+    )
     .join(' · ');
 }
 
