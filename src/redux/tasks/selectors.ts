@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { getDateInZone } from '../../rules/calendar';
+import { STARTER_TEMPLATES } from '../../rules/starterTemplates';
 import { getTaskState } from '../../rules/tasks';
 import type { ScheduledTask, TaskState, TaskView } from '../../types/tasks';
 import {
@@ -85,4 +86,22 @@ export const selectActiveTemplates = createSelector(
     templates
       .filter(template => template.archivedAt === null)
       .sort((left, right) => compareIgnoringCase(left.name, right.name)),
+);
+
+/** A template has no type, so it is inferred from its tasks and from the starter of its name. */
+export const selectAuditTemplateIds = createSelector(
+  [selectActiveTemplates, selectTasks],
+  (templates, tasks): ReadonlySet<string> => {
+    const auditStarterNames = STARTER_TEMPLATES.filter(
+      starter => starter.taskType === 'audit',
+    ).map(starter => starter.name);
+    return new Set([
+      ...tasks
+        .filter(task => task.type === 'audit')
+        .map(task => task.templateId),
+      ...templates
+        .filter(({ name }) => auditStarterNames.includes(name))
+        .map(({ id }) => id),
+    ]);
+  },
 );

@@ -1,14 +1,17 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { FormChoice, FormSheetSelect } from '../../components/form/FormFields';
+import { FormChoice } from '../../components/form/FormFields';
 import { FormPage } from '../../components/form/FormPage';
-import { Card, Notice, useToast } from '../../components/ui';
+import { Card, Notice, SheetSelectField, useToast } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useSiteToday } from '../../hooks/useNow';
 import { useSites } from '../../hooks/useSites';
-import { selectActiveTemplates } from '../../redux/tasks/selectors';
+import {
+  selectActiveTemplates,
+  selectAuditTemplateIds,
+} from '../../redux/tasks/selectors';
 import { selectActiveTechnicians } from '../../redux/workload/selectors';
 import type { MutationInput } from '../../types/mutations';
 import type { ScreenProps } from '../../types/routes';
@@ -33,6 +36,7 @@ export function TaskScheduleScreen({
   const showToast = useToast();
   const sites = useSites();
   const templates = useAppSelector(selectActiveTemplates);
+  const auditTemplateIds = useAppSelector(selectAuditTemplateIds);
   const technicians = useAppSelector(selectActiveTechnicians);
   const today = useSiteToday(siteId);
   const form = useDraftForm({
@@ -41,7 +45,7 @@ export function TaskScheduleScreen({
     route,
     schema: scheduleSchema,
     defaultValues: {
-      type: 'pm',
+      type: templateId && auditTemplateIds.has(templateId) ? 'audit' : 'pm',
       templateId: templateId ?? null,
       siteIds: siteId ? [siteId] : [],
       assignee: SITE_TECHNICIAN,
@@ -51,6 +55,14 @@ export function TaskScheduleScreen({
   });
   const { control } = form;
   const siteCount = useWatch({ control, name: 'siteIds' }).length;
+  const templateField = useController({ control, name: 'templateId' });
+
+  function selectTemplate(nextTemplateId: string): void {
+    templateField.field.onChange(nextTemplateId);
+    if (auditTemplateIds.has(nextTemplateId)) {
+      form.setValue('type', 'audit');
+    }
+  }
 
   function buildMutations({
     siteIds,
@@ -111,9 +123,10 @@ export function TaskScheduleScreen({
           label="Type"
           options={TASK_TYPE_OPTIONS}
         />
-        <FormSheetSelect
-          control={control}
-          name="templateId"
+        <SheetSelectField
+          value={templateField.field.value}
+          error={templateField.fieldState.error?.message}
+          onChange={selectTemplate}
           label="Checklist"
           placeholder="Choose a checklist"
           searchPlaceholder="Search checklists"

@@ -5,6 +5,7 @@ import {
   optionalNumberField,
   optionalTextField,
 } from '../../rules/formFields';
+import { MAX_HOUR_METER } from '../../rules/fuelForms';
 import type {
   AuditInput,
   AuditResult,
@@ -13,7 +14,6 @@ import type {
 } from '../../types/tasks';
 
 const MAX_ANSWER_MAGNITUDE = 1e12;
-const MAX_HOUR_METER = 10_000_000;
 
 /** An answer as it is entered. `text` holds a number item's unparsed value. */
 export interface AnswerDraft {

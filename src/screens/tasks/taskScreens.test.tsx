@@ -79,6 +79,19 @@ test("scheduling a region gives each task to its site's technician", async () =>
   });
 });
 
+test('choosing a checklist that audits use selects the audit type', async () => {
+  const { records } = buildTaskScenario(undefined, { type: 'audit' });
+  const { user } = await renderApp({
+    records,
+    route: { name: 'TaskSchedule', params: {} },
+  });
+  await user.press(await screen.findByRole('button', { name: 'Checklist' }));
+
+  await user.press(screen.getByRole('radio', { name: /Generator service/ }));
+
+  expect(await screen.findByRole('radio', { name: 'Audit' })).toBeChecked();
+});
+
 test('reassigning a missed task makes it due today', async () => {
   const { task, records } = buildTaskScenario(undefined, {
     status: 'missed',

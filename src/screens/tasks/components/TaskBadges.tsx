@@ -53,8 +53,12 @@ export function TaskStatePill({
   return <Pill {...useTaskBadge(task, omitsDate)} />;
 }
 
-export function TaskIcon({ task }: TaskBadgeProps) {
+export function TaskIcon({ task, size }: TaskBadgeProps & { size?: 'small' }) {
   return (
-    <IconTile icon={TYPE_ICONS[task.type]} tone={useTaskBadge(task).tone} />
+    <IconTile
+      size={size}
+      icon={TYPE_ICONS[task.type]}
+      tone={useTaskBadge(task).tone}
+    />
   );
 }

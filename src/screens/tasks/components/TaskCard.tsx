@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { RecordSyncStatus } from '../../../components/sync/RecordSyncStatus';
-import { Card, Divider, ListRow } from '../../../components/ui';
+import { Card, Column, Divider, Row, Text } from '../../../components/ui';
 import { useRecord } from '../../../hooks/useRecords';
 import { useTaskName } from '../../../hooks/useTaskName';
 import type { ScheduledTask } from '../../../types/tasks';
@@ -16,18 +16,28 @@ export const TaskCard = memo(function TaskCardContent({
 }) {
   const navigation = useNavigation();
   const site = useRecord('site', task.siteId);
+  const taskName = useTaskName(task);
   return (
     <Card
       gap="sm"
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     >
-      <ListRow
-        compact
-        title={useTaskName(task)}
-        subtitle={formatSiteLabel(site)}
-        leading={<TaskIcon task={task} />}
-        trailing={<TaskStatePill task={task} omitsDate />}
-      />
+      <Row>
+        <Column fill>
+          <Text variant="label" numberOfLines={2}>
+            {formatSiteLabel(site)}
+          </Text>
+        </Column>
+        <TaskStatePill task={task} omitsDate />
+      </Row>
+      <Row>
+        <TaskIcon task={task} size="small" />
+        <Column fill>
+          <Text variant="cardTitle" numberOfLines={3}>
+            {taskName}
+          </Text>
+        </Column>
+      </Row>
       <RecordSyncStatus recordId={task.id} />
       <Divider />
       <TaskPlanGrid task={task} />

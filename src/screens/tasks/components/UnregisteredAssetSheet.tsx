@@ -1,26 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { FormChoice, FormText } from '../../../components/form/FormFields';
 import { Button, Sheet, useToast } from '../../../components/ui';
 import { useSerialMatches } from '../../../hooks/useSerialMatches';
 import { useSubmitMutation } from '../../../hooks/useSubmitMutation';
-import { nameField, optionalNameField } from '../../../rules/formFields';
 import { createId } from '../../../utils/ids';
+import { CATEGORY_OPTIONS } from '../../assets/assetDisplay';
+import { assetSchema } from '../../assets/assetForm';
 import { formatDuplicateWarning } from '../auditResults';
 
-const schema = z.object({
-  category: z.enum(['active', 'passive']),
-  type: nameField('Say what it is'),
-  make: optionalNameField(),
-  serial: optionalNameField(),
+const schema = assetSchema.pick({
+  category: true,
+  type: true,
+  make: true,
+  serial: true,
 });
-
-const CATEGORY_OPTIONS = [
-  { value: 'active', label: 'Active' },
-  { value: 'passive', label: 'Passive' },
-];
 
 interface UnregisteredAssetSheetProps {
   visible: boolean;
