@@ -1,4 +1,4 @@
-import { render, userEvent } from '@testing-library/react-native';
+import { act, render, userEvent } from '@testing-library/react-native';
 import { RuntimeProvider } from '../src/hooks/RuntimeProvider';
 import { AppNavigator } from '../src/navigation/AppNavigator';
 import { startTestApp } from './startTestApp';
@@ -17,5 +17,7 @@ export async function renderApp({ route, ...options }: RenderOptions = {}) {
       <AppNavigator initialState={route && { routes }} />
     </RuntimeProvider>,
   );
+  // Settles work that the first screen starts, such as a location fix.
+  await act(async () => {});
   return { app, user: userEvent.setup() };
 }

@@ -61,3 +61,9 @@ textarea:focus {
   color: #0a5fb4;
   font: inherit;
 }
+
+/* Covered screens keep their size, as on a phone. At zero height, a list would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
