@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, WebSocketRoute } from '@playwright/test';
 import { DEFAULT_POSITION } from '../dev/preview/config';
+import { runServerCommand } from '../dev/server/server';
 import { addDaysToDate, getDateInZone } from '../src/rules/calendar';
 import { HOUR_MS } from '../src/utils/durations';
 import { expect, test } from './support/fixtures';
@@ -11,6 +12,7 @@ import {
   type Organisation,
 } from './support/organisation';
 import type { Phone } from './support/phone';
+import type { TestServer } from './support/runEnvironment';
 import { addTicket, getVisibleText, startTicket } from './support/tickets';
 
 const CRITICAL_ALARM = {
@@ -74,7 +76,7 @@ test.describe('a tile opens a list of as many records as it counts', () => {
   const viewport = { width: 390, height: 2400 };
   const ALARM_ROW = /^Fault /;
   const TICKET_ROW = /^#\d+ /;
-  const TASK_ROW = /^Generator service/;
+  const TASK_ROW = /Generator service/;
   const SITE_ROW = /TWR-\d+/;
 
   /** Four days of hourly levels that leave about a day of fuel. */
@@ -87,7 +89,10 @@ test.describe('a tile opens a list of as many records as it counts', () => {
   }
 
   /** The technician has TWR-0142 and TWR-0150; only supervisors see TWR-0087. */
-  async function addOperations(organisation: Organisation): Promise<Account> {
+  async function addOperations(
+    organisation: Organisation,
+    server: TestServer,
+  ): Promise<Account> {
     const { admin } = organisation;
     const technician = await organisation.addTechnician();
     const site = await organisation.addSite({ technicianId: technician.id });
@@ -167,6 +172,7 @@ test.describe('a tile opens a list of as many records as it counts', () => {
       { id: randomUUID(), siteId: site.id, batteryV: 99 },
       { location: DEFAULT_POSITION },
     );
+    await runServerCommand(server.settings, ['run-job', 'analyse-fuel']);
     return technician;
   }
 
@@ -193,8 +199,8 @@ test.describe('a tile opens a list of as many records as it counts', () => {
     }
   }
 
-  test('for a supervisor', async ({ organisation, openPhone }) => {
-    await addOperations(organisation);
+  test('for a supervisor', async ({ organisation, openPhone, server }) => {
+    await addOperations(organisation, server);
 
     const phone = await openPhone(organisation.admin, { viewport });
 
@@ -214,8 +220,8 @@ test.describe('a tile opens a list of as many records as it counts', () => {
     ]);
   });
 
-  test('for a technician', async ({ organisation, openPhone }) => {
-    const technician = await addOperations(organisation);
+  test('for a technician', async ({ organisation, openPhone, server }) => {
+    const technician = await addOperations(organisation, server);
 
     const phone = await openPhone(technician, { viewport });
 

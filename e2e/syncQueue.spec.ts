@@ -92,7 +92,7 @@ test('a refused update keeps its text and photo readable', async ({
   await page.getByRole('button', { name: /^Update ticket/ }).click();
 
   await expect(getVisibleText(phone, 'Starter battery at 9.8 V')).toBeVisible();
-  await pressButton(phone, 'Photo 1');
+  await page.getByRole('button', { name: /^Photo 1/ }).click();
   await expect(
     page.getByRole('img', { name: 'Photo 1' }).first(),
   ).toBeVisible();

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import {
   Card,
-  Grid,
   LabeledValue,
   Pill,
   Row,
@@ -52,7 +51,7 @@ export function TicketCountsCard() {
         )}
       </Row>
       <SegmentedBar segments={segments} />
-      <Grid columns={segments.length} minColumnWidth={60} gap="none">
+      <Row wrap>
         {segments.map(({ status, value }) => (
           <Touchable
             key={status}
@@ -65,7 +64,7 @@ export function TicketCountsCard() {
             </LabeledValue>
           </Touchable>
         ))}
-      </Grid>
+      </Row>
     </Card>
   );
 }
@@ -77,5 +76,10 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.md,
     justifyContent: 'center',
   },
-  status: { minHeight: sizes.touchTarget, marginBottom: -spacing.xs },
+  status: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    marginBottom: -spacing.xs,
+  },
 });

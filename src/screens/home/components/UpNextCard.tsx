@@ -1,6 +1,7 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { LocationNotice } from '../../../components/LocationNotice';
 import {
   Button,
@@ -13,6 +14,7 @@ import {
 import { useDirections } from '../../../components/useDirections';
 import type { FieldLocation } from '../../../hooks/useFieldLocation';
 import { useRecord } from '../../../hooks/useRecords';
+import { spacing } from '../../../theme';
 import { formatSiteLabel } from '../../../utils/formatSite';
 import { formatDistance } from '../../../utils/formatText';
 import { useDistanceToSite } from '../useDistanceToSite';
@@ -57,6 +59,7 @@ export function UpNextCard({
           <ButtonRow>
             <Button
               variant="heroPrimary"
+              style={styles.button}
               icon={Play}
               label={isStarted ? 'Continue' : 'Start work'}
               loading={isStarting}
@@ -65,6 +68,7 @@ export function UpNextCard({
             {site && (
               <Button
                 variant="heroSecondary"
+                style={styles.button}
                 icon={Navigation}
                 label="Directions"
                 onPress={openDirections}
@@ -92,3 +96,8 @@ export function UpNextCard({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps each label on one line at 320 dp.
+  button: { paddingHorizontal: spacing.xs },
+});
