@@ -1,5 +1,8 @@
 import type { RecordReader } from '../../rules/mutations/definition';
+import { TASK_TYPE_LABELS } from '../../rules/tasks';
 import type { Mutation, PayloadOf } from '../../types/mutations';
+import type { TaskType } from '../../types/tasks';
+import { formatAssetLabel } from '../../utils/formatAsset';
 import { formatSiteLabel } from '../../utils/formatSite';
 import { formatItemValue, formatRepeatDays } from '../../utils/formatTask';
 import { formatLitres } from '../../utils/formatText';
@@ -16,16 +19,9 @@ type FieldFormatter = (
   records: RecordReader,
 ) => string | undefined;
 
-const CHOICE_LABELS: Record<string, string> = {
-  pm: 'Preventive maintenance',
-};
-
 /** "in_service" becomes "In service". */
 function formatChoice(value: string): string {
-  return (
-    CHOICE_LABELS[value] ??
-    value.charAt(0).toUpperCase() + value.slice(1).replace(/_/g, ' ')
-  );
+  return value.charAt(0).toUpperCase() + value.slice(1).replace(/_/g, ' ');
 }
 
 function createUnitFormatter(unit: string): (value: number) => string {
@@ -41,7 +37,7 @@ function formatAssetName(
   records: RecordReader,
 ): string | undefined {
   const asset = records.get('asset', id);
-  return asset && [asset.type, asset.serial].filter(Boolean).join(' · ');
+  return asset && formatAssetLabel(asset);
 }
 
 /** The payload fields that users enter, in display order. */
@@ -56,7 +52,8 @@ const FIELD_FORMATS: Record<string, [label: string, format: FieldFormatter]> = {
   reason: ['Reason', String],
   severity: ['Severity', formatChoice],
   category: ['Category', formatChoice],
-  type: ['Type', formatChoice],
+  // A task's type is an enum value; an asset's is free text.
+  type: ['Type', (type: string) => TASK_TYPE_LABELS[type as TaskType] ?? type],
   make: ['Make', String],
   serial: ['Serial number', String],
   status: ['Status', formatChoice],
