@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { ActionResult } from '../../hooks/useAsyncAction';
+import {
+  useHistoryPages,
+  type HistoryPaging,
+} from '../../hooks/useHistoryPages';
 import { useRelatedRecords } from '../../hooks/useRecords';
 import { useRuntime } from '../../hooks/useRuntime';
 import { isAlarmOpen } from '../../rules/alarms';
@@ -8,13 +12,9 @@ import { compareTimestamps } from '../../utils/arrays';
 
 export type AlarmHistoryScope = { siteId: string } | { assetId: string };
 
-interface AlarmHistory {
+interface AlarmHistory extends HistoryPaging {
   /** Most recently cleared first. */
   alarms: Alarm[];
-  hasMore: boolean;
-  isLoading: boolean;
-  error: string | null;
-  loadMore(): void;
 }
 
 /** The site page is not virtualised, and an unstable sensor can clear hundreds of alarms a day. */
@@ -35,40 +35,42 @@ export function useAlarmHistory(scope: AlarmHistoryScope): AlarmHistory {
     'siteId' in scope ? 'siteId' : 'assetId',
     'siteId' in scope ? scope.siteId : scope.assetId,
   );
-  const [loadedAlarms, setLoadedAlarms] = useState<Alarm[]>([]);
-  const [hasMorePages, setHasMorePages] = useState(true);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const localIds = new Set(localAlarms.map(alarm => alarm.id));
-
-  async function loadPage(cursor: Alarm | undefined): Promise<void> {
-    const query = { ...scope, before: cursor?.clearedAt, beforeId: cursor?.id };
-    const page = await api.request(http =>
-      http.GET('/alarms/history', { params: { query } }),
-    );
-    setLoadedAlarms(previous => [...previous, ...page.alarms]);
-    setHasMorePages(page.hasMore);
-    if (page.hasMore && page.alarms.every(alarm => localIds.has(alarm.id))) {
-      await loadPage(page.alarms.at(-1));
-    }
-  }
+  const pages = useHistoryPages<Alarm>({
+    isInReplica: alarm => localIds.has(alarm.id),
+    async fetchPage(lastAlarm) {
+      const query = {
+        ...scope,
+        before: lastAlarm?.clearedAt,
+        beforeId: lastAlarm?.id,
+      };
+      const page = await api.request(http =>
+        http.GET('/alarms/history', { params: { query } }),
+      );
+      return { items: page.alarms, hasMore: page.hasMore };
+    },
+  });
 
   const alarms = [
     ...localAlarms.filter(alarm => !isAlarmOpen(alarm)),
-    ...loadedAlarms.filter(alarm => !localIds.has(alarm.id)),
+    ...pages.olderItems,
   ].sort(compareClearTimes);
   const hasHiddenAlarms = alarms.length > visibleCount;
 
-  const action = useAsyncAction(async () => {
-    if (!hasHiddenAlarms) {
-      await loadPage(loadedAlarms.at(-1));
+  async function showMoreAlarms(): Promise<ActionResult<void>> {
+    const result: ActionResult<void> = hasHiddenAlarms
+      ? { isSuccess: true, data: undefined }
+      : await pages.nextPage.run();
+    if (result.isSuccess) {
+      setVisibleCount(visibleCount + PAGE_SIZE);
     }
-    setVisibleCount(visibleCount + PAGE_SIZE);
-  });
+    return result;
+  }
+
   return {
     alarms: alarms.slice(0, visibleCount),
-    hasMore: hasHiddenAlarms || hasMorePages,
-    isLoading: action.isRunning,
-    error: action.isOffline ? 'Connect to see older alarms' : action.error,
-    loadMore: action.run,
+    hasMore: hasHiddenAlarms || pages.hasMore,
+    nextPage: { ...pages.nextPage, run: showMoreAlarms },
   };
 }

@@ -1,47 +1,17 @@
 import Fuel from 'lucide-react-native/icons/fuel';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { HistoryFooter } from '../../components/HistoryFooter';
 import { MissingRecordPage } from '../../components/MissingRecordPage';
-import { RequestErrorNotice } from '../../components/RequestErrorNotice';
-import {
-  Button,
-  Column,
-  EmptyState,
-  Notice,
-  StackPage,
-  VirtualList,
-} from '../../components/ui';
+import { EmptyState, StackPage, VirtualList } from '../../components/ui';
 import { useRecord } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { FuelFill } from '../../types/fuel';
 import type { ScreenProps } from '../../types/routes';
 import { formatSiteLabel } from '../../utils/formatSite';
 import { FillRow } from './components/RecordRow';
-import { useFillHistory, type FillHistory } from './useFillHistory';
+import { useFillHistory } from './useFillHistory';
 
 const getKey = (fill: FuelFill) => fill.id;
 const renderItem = (fill: FuelFill) => <FillRow fill={fill} />;
-
-function NextPageControl({ nextPage }: Pick<FillHistory, 'nextPage'>) {
-  return (
-    <Column>
-      {nextPage.isOffline ? (
-        <Notice
-          tone="neutral"
-          icon={WifiOff}
-          message="Connect to see fills older than 30 days."
-        />
-      ) : (
-        <RequestErrorNotice request={nextPage} />
-      )}
-      <Button
-        variant="secondary"
-        label="Load older fills"
-        loading={nextPage.isRunning}
-        onPress={nextPage.run}
-      />
-    </Column>
-  );
-}
 
 export function FuelFillHistoryScreen({
   route,
@@ -49,7 +19,8 @@ export function FuelFillHistoryScreen({
 }: ScreenProps<'FuelFillHistory'>) {
   const { siteId } = route.params;
   const site = useRecord('site', siteId);
-  const { fills, hasMore, nextPage } = useFillHistory(siteId);
+  const history = useFillHistory(siteId);
+  const { fills, hasMore, nextPage } = history;
   const refresh = useRefresh();
   if (site === undefined) {
     return <MissingRecordPage title="Site" />;
@@ -68,7 +39,7 @@ export function FuelFillHistoryScreen({
         getKey={getKey}
         renderItem={renderItem}
         loading={nextPage.isRunning}
-        footer={hasMore && <NextPageControl nextPage={nextPage} />}
+        footer={hasMore && <HistoryFooter subject="fills" history={history} />}
         empty={
           <EmptyState
             icon={Fuel}

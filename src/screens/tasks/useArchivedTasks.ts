@@ -1,64 +1,35 @@
-import { useState } from 'react';
-import type { HttpClient } from '../../api/client';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import {
+  useHistoryPages,
+  type HistoryPages,
+} from '../../hooks/useHistoryPages';
 import { useRuntime } from '../../hooks/useRuntime';
+import type { ArchivedTask } from '../../types/routes/tasks';
 import type { ScheduledTask } from '../../types/tasks';
 
-interface ArchivedEntry {
-  task: ScheduledTask;
-  /** The cursor of the page that holds `task`. */
-  cursor: string | undefined;
-}
-
-interface ArchivedTasks {
-  entries: ArchivedEntry[];
-  hasMore: boolean;
-  isLoading: boolean;
-  error: string | null;
-  loadMore(): void;
-}
-
-/** `cursor` is the id of the previous page's last task. */
-export function getTaskHistoryPage(
-  http: HttpClient,
-  siteId: string,
-  cursor: string | undefined,
-) {
-  return http.GET('/sites/{site_id}/tasks', {
-    params: { path: { site_id: siteId }, query: { beforeId: cursor } },
-  });
-}
-
-/** A site's ended tasks that are not among `localTasks`, loaded from the server on demand. */
+/** A site's ended tasks that are not among `replicaTasks`. */
 export function useArchivedTasks(
   siteId: string,
-  localTasks: readonly ScheduledTask[],
-): ArchivedTasks {
+  replicaTasks: readonly ScheduledTask[],
+): HistoryPages<ArchivedTask> {
   const { api } = useRuntime();
-  const [entries, setEntries] = useState<ArchivedEntry[]>([]);
-  const [hasMore, setHasMore] = useState(true);
-  const localIds = new Set(localTasks.map(task => task.id));
-
-  async function loadPage(cursor: string | undefined): Promise<void> {
-    const page = await api.request(http =>
-      getTaskHistoryPage(http, siteId, cursor),
-    );
-    setEntries(previous => [
-      ...previous,
-      ...page.tasks.map(task => ({ task, cursor })),
-    ]);
-    setHasMore(page.hasMore);
-    if (page.hasMore && page.tasks.every(task => localIds.has(task.id))) {
-      await loadPage(page.tasks.at(-1)?.id);
-    }
-  }
-
-  const action = useAsyncAction(() => loadPage(entries.at(-1)?.task.id));
-  return {
-    entries: entries.filter(({ task }) => !localIds.has(task.id)),
-    hasMore,
-    isLoading: action.isRunning,
-    error: action.isOffline ? 'Connect to see older tasks' : action.error,
-    loadMore: action.run,
-  };
+  const replicaIds = new Set(replicaTasks.map(task => task.id));
+  return useHistoryPages<ArchivedTask>({
+    isInReplica: ({ task }) => replicaIds.has(task.id),
+    async fetchPage(lastItem) {
+      const params = {
+        path: { site_id: siteId },
+        query: { beforeId: lastItem?.task.id },
+      };
+      const page = await api.request(http =>
+        http.GET('/sites/{site_id}/tasks', { params }),
+      );
+      const items = page.tasks.map(task => ({
+        task,
+        submissions: page.submissions.filter(
+          ({ taskId }) => taskId === task.id,
+        ),
+      }));
+      return { items, hasMore: page.hasMore };
+    },
+  });
 }

@@ -1,11 +1,5 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import {
-  Button,
-  Notice,
-  RowGroup,
-  SectionHeader,
-  Text,
-} from '../../../components/ui';
+import { HistoryFooter } from '../../../components/HistoryFooter';
+import { RowGroup, SectionHeader } from '../../../components/ui';
 import { useAlarmHistory, type AlarmHistoryScope } from '../useAlarmHistory';
 import { AlarmRow } from './AlarmRow';
 
@@ -23,21 +17,7 @@ export function AlarmHistory(scope: AlarmHistoryScope) {
           </RowGroup>
         </>
       )}
-      {history.error !== null && (
-        <Notice tone="major" icon={CloudOff} message={history.error} />
-      )}
-      {history.hasMore ? (
-        <Button
-          variant="link"
-          label="Show older alarms"
-          loading={history.isLoading}
-          onPress={history.loadMore}
-        />
-      ) : (
-        <Text variant="label" align="center">
-          No older alarms
-        </Text>
-      )}
+      <HistoryFooter subject="alarms" history={history} />
     </>
   );
 }

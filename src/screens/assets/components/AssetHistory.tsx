@@ -1,9 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
-import History from 'lucide-react-native/icons/history';
-import { RequestErrorNotice } from '../../../components/RequestErrorNotice';
+import { HistoryFooter } from '../../../components/HistoryFooter';
 import {
-  Button,
   Card,
   Notice,
   SectionHeader,
@@ -39,7 +37,7 @@ function EventItem({ event }: { event: AssetEvent }) {
 
 export function AssetHistory({ assetId }: { assetId: string }) {
   const nowMs = useNow();
-  const { events, hasMore, nextPage } = useAssetEvents(assetId);
+  const { events, ...history } = useAssetEvents(assetId);
   // The server writes the events, so a queued change has none yet.
   const queuedItems = useRecordQueueItems(assetId)
     .filter(item => item.state !== 'failed')
@@ -67,16 +65,7 @@ export function AssetHistory({ assetId }: { assetId: string }) {
           </Text>
         )}
       </Card>
-      <RequestErrorNotice request={nextPage} />
-      {hasMore && (
-        <Button
-          variant="link"
-          icon={History}
-          label="Show older history"
-          loading={nextPage.isRunning}
-          onPress={() => nextPage.run()}
-        />
-      )}
+      {history.hasMore && <HistoryFooter subject="history" history={history} />}
     </>
   );
 }

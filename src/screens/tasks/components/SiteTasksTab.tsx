@@ -1,14 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import {
-  Button,
-  EmptyState,
-  Notice,
-  RowGroup,
-  SectionHeader,
-  Text,
-} from '../../../components/ui';
+import { HistoryFooter } from '../../../components/HistoryFooter';
+import { EmptyState, RowGroup, SectionHeader } from '../../../components/ui';
 import { useSiteToday } from '../../../hooks/useNow';
 import { useRecord, useRelatedRecords } from '../../../hooks/useRecords';
 import { compareDueDates } from '../../../redux/tasks/selectors';
@@ -66,44 +59,24 @@ export function SiteTasksTab({ site }: { site: Site }) {
           ))}
         </RowGroup>
       )}
-      {endedTasks.length + archive.entries.length > 0 && (
+      {endedTasks.length + archive.olderItems.length > 0 && (
         <>
           <SectionHeader title="History" />
           <RowGroup>
             {endedTasks.map(task => (
               <SiteTaskRow key={task.id} task={task} />
             ))}
-            {archive.entries.map(({ task, cursor }) => (
+            {archive.olderItems.map(archived => (
               <SiteTaskRow
-                key={task.id}
-                task={task}
-                onPress={() =>
-                  navigation.navigate('ArchivedTask', {
-                    taskId: task.id,
-                    siteId: site.id,
-                    cursor,
-                  })
-                }
+                key={archived.task.id}
+                task={archived.task}
+                onPress={() => navigation.navigate('ArchivedTask', archived)}
               />
             ))}
           </RowGroup>
         </>
       )}
-      {archive.error !== null && (
-        <Notice tone="major" icon={CloudOff} message={archive.error} />
-      )}
-      {archive.hasMore ? (
-        <Button
-          variant="link"
-          label="Show older tasks"
-          loading={archive.isLoading}
-          onPress={archive.loadMore}
-        />
-      ) : (
-        <Text variant="label" align="center">
-          No older tasks
-        </Text>
-      )}
+      <HistoryFooter subject="tasks" history={archive} />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import History from 'lucide-react-native/icons/history';
-import { RequestErrorNotice } from '../../../components/RequestErrorNotice';
-import { Button, RowGroup, SectionHeader, Text } from '../../../components/ui';
+import { HistoryFooter } from '../../../components/HistoryFooter';
+import { RowGroup, SectionHeader } from '../../../components/ui';
 import { useRelatedRecords } from '../../../hooks/useRecords';
 import {
   compareTickets,
@@ -21,14 +20,11 @@ export function TicketHistory(scope: HistoryScope) {
   const recentTickets = useRelatedRecords('ticket', field, id)
     .filter(ticket => !isTicketOpen(ticket))
     .sort(compareTickets);
-  const { archivedTickets, hasMore, nextPage } = useTicketHistory(
-    scope,
-    recentTickets,
-  );
+  const history = useTicketHistory(scope, recentTickets);
 
   return (
     <>
-      {recentTickets.length + archivedTickets.length > 0 && (
+      {recentTickets.length + history.olderItems.length > 0 && (
         <>
           <SectionHeader title="Closed tickets" />
           <RowGroup>
@@ -39,7 +35,7 @@ export function TicketHistory(scope: HistoryScope) {
                 subtitle={formatTicketNumber(ticket)}
               />
             ))}
-            {archivedTickets.map(archived => (
+            {history.olderItems.map(archived => (
               <TicketRow
                 key={archived.ticket.id}
                 ticket={archived.ticket}
@@ -50,20 +46,7 @@ export function TicketHistory(scope: HistoryScope) {
           </RowGroup>
         </>
       )}
-      <RequestErrorNotice request={nextPage} />
-      {hasMore ? (
-        <Button
-          variant="link"
-          icon={History}
-          label="Show older tickets"
-          loading={nextPage.isRunning}
-          onPress={() => nextPage.run()}
-        />
-      ) : (
-        <Text variant="label" align="center">
-          No older tickets
-        </Text>
-      )}
+      <HistoryFooter subject="tickets" history={history} />
     </>
   );
 }
