@@ -1,0 +1,122 @@
+import type { MutationType } from '../../src/types/mutations';
+import type { Device, SaveReport } from './device';
+import { FIELD_TYPES, type PlannedAction } from './generators/registry';
+import type { MutationResult, NetworkObserver } from './network';
+
+export interface Action extends PlannedAction, SaveReport {
+  /** Null for the administrator, who calls the API directly. */
+  device: Device | null;
+  /** The ids that exist on the server only once this action is applied. */
+  createdIds: string[];
+  isApplied: boolean;
+  isDiscarded: boolean;
+}
+
+/** What a technician reports from a site, besides the types that need a location. */
+const REPORT_TYPES: readonly MutationType[] = [
+  'ticket.create',
+  'alarm.create',
+  'asset.create',
+  'asset.update',
+];
+
+/** The refusals of field work that docs/sync.md lists as limits, as `<type> <error code>`. */
+const DOCUMENTED_REFUSALS: readonly string[] = [];
+
+function isFieldWork({ device, input }: Action): boolean {
+  return (
+    FIELD_TYPES.includes(input.type) ||
+    (REPORT_TYPES.includes(input.type) &&
+      device?.email.startsWith('technician') === true)
+  );
+}
+
+/** The independent record of one seed: what users did, and what the server answered. */
+export class Ledger implements NetworkObserver {
+  readonly actions = new Map<string, Action>();
+  /** In the order in which the server first applied them. */
+  readonly appliedActions: Action[] = [];
+  /** `<type> <error code>` of each refusal that did not follow from another refusal. */
+  readonly refusals: string[] = [];
+  readonly violations: string[] = [];
+  readonly trace: string[] = [];
+  private readonly refusedRecordIds = new Set<string>();
+
+  recordAction(action: Omit<Action, 'isApplied' | 'isDiscarded'>): void {
+    this.actions.set(action.id, {
+      ...action,
+      isApplied: false,
+      isDiscarded: false,
+    });
+    const { type, payload } = action.input;
+    this.recordEvent(
+      `${action.device?.email ?? 'admin'} ${type} id=${action.id} isSaved=${action.isSaved} ${JSON.stringify(payload)}`,
+    );
+  }
+
+  recordEvent(description: string): void {
+    this.trace.push(description);
+  }
+
+  recordViolation(description: string): void {
+    this.violations.push(description);
+  }
+
+  recordResults(results: MutationResult[]): void {
+    // Of two concurrent copies, one may be refused before the other is applied.
+    const previouslyAppliedIds = new Set(
+      this.appliedActions.map(action => action.id),
+    );
+    for (const { id, statusCode, error } of results) {
+      const action = this.actions.get(id);
+      if (action === undefined) {
+        this.recordViolation(
+          `A device sent mutation id=${id}, which no user made`,
+        );
+        continue;
+      }
+      const description = `${action.input.type} id=${id} statusCode=${statusCode} ${error?.code ?? ''}`;
+      this.recordEvent(`  ${description}`);
+      if (statusCode < 300) {
+        this.recordApplication(action);
+      } else if (statusCode >= 500) {
+        this.recordViolation(`Server error: ${description}`);
+      } else if (previouslyAppliedIds.has(id)) {
+        this.recordViolation(`Replay was refused: ${description}`);
+      } else {
+        this.recordRefusal(
+          action,
+          error?.code,
+          `${description} (${error?.detail})`,
+        );
+      }
+    }
+  }
+
+  private recordApplication(action: Action): void {
+    if (!action.isApplied) {
+      action.isApplied = true;
+      this.appliedActions.push(action);
+    }
+  }
+
+  private recordRefusal(
+    action: Action,
+    code: string | undefined,
+    description: string,
+  ): void {
+    const payload = JSON.stringify(action.input.payload);
+    const needsRefusedRecord = [...this.refusedRecordIds].some(id =>
+      payload.includes(id),
+    );
+    action.createdIds.forEach(id => this.refusedRecordIds.add(id));
+    if (needsRefusedRecord) {
+      return;
+    }
+    const refusal = `${action.input.type} ${code}`;
+    this.refusals.push(refusal);
+    if (isFieldWork(action) && !DOCUMENTED_REFUSALS.includes(refusal)) {
+      this.recordViolation(`Field work was refused: ${description}`);
+    }
+  }
+}
