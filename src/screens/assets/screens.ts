@@ -1,6 +1,6 @@
+import { restrictScreen } from '../../components/restrictScreen';
 import type { ScreenTable } from '../../types/routes';
 import type { AssetRoutes } from '../../types/routes/assets';
-import { restrictScreen } from '../organisation/components/restrictScreen';
 import { AssetDetailScreen } from './AssetDetailScreen';
 import { AssetEditorScreen } from './AssetEditorScreen';
 import { AssetListScreen } from './AssetListScreen';

@@ -1,7 +1,7 @@
+import { restrictScreen } from '../../components/restrictScreen';
 import type { ScreenTable } from '../../types/routes';
 import type { OrganisationRoutes } from '../../types/routes/organisation';
 import { ApiKeyListScreen } from './ApiKeyListScreen';
-import { restrictScreen } from './components/restrictScreen';
 import { ErpExportScreen } from './ErpExportScreen';
 import { MemberDetailScreen } from './MemberDetailScreen';
 import { MemberInviteScreen } from './MemberInviteScreen';

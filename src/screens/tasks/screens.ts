@@ -1,3 +1,4 @@
+import { restrictScreen } from '../../components/restrictScreen';
 import type { ScreenTable } from '../../types/routes';
 import type { TaskRoutes } from '../../types/routes/tasks';
 import { ArchivedTaskScreen } from './ArchivedTaskScreen';
@@ -9,7 +10,7 @@ import { TaskScheduleScreen } from './TaskScheduleScreen';
 export const taskScreens: ScreenTable<TaskRoutes> = {
   TaskDetail: TaskDetailScreen,
   ArchivedTask: ArchivedTaskScreen,
-  TaskSchedule: TaskScheduleScreen,
-  TaskReschedule: TaskRescheduleScreen,
+  TaskSchedule: restrictScreen(TaskScheduleScreen, 'supervisors'),
+  TaskReschedule: restrictScreen(TaskRescheduleScreen, 'supervisors'),
   ChecklistRun: ChecklistRunScreen,
 };

@@ -1,6 +1,6 @@
+import { restrictScreen } from '../../components/restrictScreen';
 import type { ScreenTable } from '../../types/routes';
 import type { TemplateRoutes } from '../../types/routes/templates';
-import { restrictScreen } from '../organisation/components/restrictScreen';
 import { TemplateEditorScreen } from './TemplateEditorScreen';
 import { TemplateListScreen } from './TemplateListScreen';
 

@@ -1,6 +1,6 @@
+import { restrictScreen } from '../../components/restrictScreen';
 import type { ScreenTable } from '../../types/routes';
 import type { WorkloadRoutes } from '../../types/routes/workload';
-import { restrictScreen } from '../organisation/components/restrictScreen';
 import { WorkloadJobsScreen } from './WorkloadJobsScreen';
 import { WorkloadScreen } from './WorkloadScreen';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ComponentType } from 'react';
-import { EmptyState, StackPage } from '../../../components/ui';
-import { useCurrentUser } from '../../../hooks/useSession';
+import { useCurrentUser } from '../hooks/useSession';
+import { EmptyState, StackPage } from './ui';
 
 /** A user's role can change while `Screen` is open. */
 export function restrictScreen<Props extends object>(
