@@ -20,7 +20,7 @@ const ASSET_KINDS = [
   },
   {
     type: 'Rectifier',
-    category: 'passive',
+    category: 'active',
     makes: ['Eltek Flatpack2', 'Vertiv NetSure 731', 'Delta DPR 2900'],
   },
   {
