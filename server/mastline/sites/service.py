@@ -5,6 +5,7 @@ from mastline.accounts.lookup import get_assignable_technician, get_managed_regi
 from mastline.changes.context import UserWriteContext
 from mastline.changes.mutations import require_unused_id
 from mastline.core.errors import ConflictError
+from mastline.models.accounts import Organisation, User
 from mastline.models.sites import Site, build_code_key
 from mastline.sites.lookup import lock_site
 from mastline.sites.rules import validate_site_position
@@ -17,7 +18,10 @@ def create_site(context: UserWriteContext, mutation: SiteCreateMutation) -> None
     get_managed_region(context, payload.region_id)
     if payload.technician_id is not None:
         get_assignable_technician(context, payload.technician_id)
-    require_unused_id(context.session, Site, payload.id)
+    # Sites, users and organisations are the scopes of the change log. A site that shared its id
+    # with another scope would receive that scope's records.
+    for scope_table in (Site, User, Organisation):
+        require_unused_id(context.session, scope_table, payload.id)
     site = Site(**payload.model_dump(by_alias=False), org_id=context.org_id, created_at=context.now)
     _save_site(context, site)
 

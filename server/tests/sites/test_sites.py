@@ -65,3 +65,15 @@ def test_technician_of_another_organisation_cannot_be_assigned(other_organisatio
     result = admin.send("site.update", {"id": site["id"], "technicianId": outsider.id})
 
     assert result["error"]["code"] == "invalid_assignee"
+
+
+def test_site_cannot_take_the_id_of_another_organisation(organisation, other_organisation, admin):
+    result = admin.send("site.create", organisation.build_site(id=other_organisation.id))
+
+    assert (result["statusCode"], result["error"]["code"]) == (409, "id_in_use")
+
+
+def test_site_cannot_take_the_id_of_a_user(organisation, admin, supervisor):
+    result = supervisor.send("site.create", organisation.build_site(id=admin.id))
+
+    assert (result["statusCode"], result["error"]["code"]) == (409, "id_in_use")
