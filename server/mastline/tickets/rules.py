@@ -107,12 +107,16 @@ def validate_actor_role(action: TicketAction, *, is_supervisor: bool) -> None:
         )
 
 
+def build_not_assignee_error(detail: str) -> ForbiddenError:
+    return ForbiddenError("not_assignee", "This ticket is assigned to someone else", detail)
+
+
 def validate_transition(action: TicketAction, facts: TransitionFacts) -> None:
     transition = TRANSITIONS[action]
     detail = f"action={action!r} is not allowed with {facts}"
     validate_actor_role(action, is_supervisor=facts.is_supervisor)
     if not facts.is_supervisor and not facts.is_assignee:
-        raise ForbiddenError("not_assignee", "This ticket is assigned to someone else", detail)
+        raise build_not_assignee_error(detail)
     if facts.status in FINAL_STATUS_MESSAGES:
         raise ConflictError("invalid_transition", FINAL_STATUS_MESSAGES[facts.status], detail)
     if action == "close" and facts.severity == "critical" and not facts.has_photo:

@@ -20,6 +20,7 @@ from mastline.tickets.rules import (
     TRANSITIONS,
     TicketAction,
     TransitionFacts,
+    build_not_assignee_error,
     validate_actor_role,
     validate_transition,
 )
@@ -55,7 +56,9 @@ def apply_transition(
     timeline = load_timelines(context.session, [ticket.id])[ticket.id]
     update = _build_update(context, ticket, mutation, action)
     base = timeline.get(payload.base_update_id)
-    if base is not None:
+    if base is None:
+        _require_past_assignment(context, ticket, timeline)
+    else:
         update.assignee_id = _get_assignee_id(timeline, base, context.actor.id)
         validate_transition(action, _gather_facts(context, ticket, timeline, base, update))
         update.at = compute_update_time(base, update.at)
@@ -119,6 +122,15 @@ def _build_update(
         lng=location.lng if location else None,
         at=mutation.compute_effective_time(context.now),
     )
+
+
+def _require_past_assignment(context: UserWriteContext, ticket: Ticket, timeline: Timeline) -> None:
+    """Without a base, the assignee at the time is unknown, so any of the ticket's is admitted."""
+    actor = context.actor
+    if not actor.is_supervisor and all(
+        entry.assignee_id != actor.id for entry in timeline.values()
+    ):
+        raise build_not_assignee_error(f"user_id={actor.id} never held ticket_id={ticket.id}")
 
 
 def _get_assignee_id(timeline: Timeline, base: TicketUpdate, actor_id: UUID) -> UUID | None:

@@ -159,6 +159,16 @@ def test_change_with_an_unknown_base_is_stored_as_superseded(admin, technician, 
     assert list_superseded_kinds(admin, ticket) == ["resolved"]
 
 
+def test_unknown_base_does_not_let_a_technician_resolve_a_colleagues_ticket(
+    admin, colleague, ticket
+):
+    admin.apply("site.update", {"id": ticket["siteId"], "technicianId": colleague.id})
+
+    result = send_transition(colleague, ticket, "resolve", base=uuid4())
+
+    assert (result["statusCode"], result["error"]["code"]) == (403, "not_assignee")
+
+
 def test_unknown_base_does_not_let_a_technician_close(technician, ticket):
     assert send_transition(technician, ticket, "close", base=uuid4())["statusCode"] == 403
 
