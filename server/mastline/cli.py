@@ -13,9 +13,9 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlmodel import func, update
 
-from mastline.accounts import organisations
+from mastline.accounts import organisations, recovery
 from mastline.accounts.passwords import hash_password
-from mastline.accounts.schemas import OrganisationCreateRequest
+from mastline.accounts.schemas import ForgotPasswordRequest, OrganisationCreateRequest
 from mastline.core.database import open_session
 from mastline.core.errors import ApiError, convert_validation_errors
 from mastline.core.logs import configure_logging
@@ -58,6 +58,22 @@ def create_organisation(
             admin_password_hash=hash_password(request.password),
         )
     typer.echo(f"Created {request.name}. Sign in to the app as {request.admin_email}.")
+
+
+@cli.command()
+def issue_reset_code(email: Annotated[str, typer.Argument(help="The account's address.")]) -> None:
+    """Print a password reset code, for an administrator whom nobody else can give one."""
+    _require_settings(get_settings)
+    try:
+        request = ForgotPasswordRequest(email=email)
+    except ValidationError as error:
+        _exit_with_error(convert_validation_errors(error.errors()).body.message)
+    with _report_errors(), open_session() as session:
+        issued_code = recovery.issue_operator_reset_code(session, request.email)
+    typer.echo(
+        f"Reset code for {request.email}, valid until "
+        f"{issued_code.expires_at:%Y-%m-%d %H:%M} UTC: {issued_code.code}"
+    )
 
 
 @cli.command()

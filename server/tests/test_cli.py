@@ -9,7 +9,13 @@ from typer.testing import CliRunner
 
 from mastline.cli import cli
 from mastline.models.accounts import AuthSession, Organisation
-from tests.support.accounts import advance_time, sign_in
+from tests.support.accounts import (
+    NEW_PASSWORD,
+    advance_time,
+    deactivate_member,
+    reset_password,
+    sign_in,
+)
 from tests.support.database import create_temporary_database
 from tests.support.organisation import PASSWORD
 from tests.support.server import SERVER_DIRECTORY
@@ -100,3 +106,22 @@ def test_unmigrated_database_is_reported_in_one_line():
         result = rotate_epoch_in_process(database_url)
 
     assert result.stderr == "The database is not migrated. Run `alembic upgrade head` first.\n"
+
+
+def test_only_admin_recovers_with_the_operators_reset_code(http_client, admin):
+    result = CliRunner().invoke(cli, ["issue-reset-code", admin.user.email.upper()])
+
+    reset_password(http_client, result.stdout.split()[-1])
+
+    assert sign_in(http_client, admin.user.email, NEW_PASSWORD).status_code == 200
+
+
+def test_reset_code_is_refused_for_a_deactivated_account(admin, technician):
+    deactivate_member(admin, technician)
+
+    result = CliRunner().invoke(cli, ["issue-reset-code", technician.user.email])
+
+    assert (result.exit_code, result.stderr) == (
+        1,
+        f"No active account has the address {technician.user.email}\n",
+    )

@@ -3,7 +3,7 @@
 from fastapi.concurrency import run_in_threadpool
 from sqlmodel import Session, select
 
-from mastline.accounts.codes import consume_code, issue_code
+from mastline.accounts.codes import IssuedCode, consume_code, expire_codes, issue_code
 from mastline.accounts.emails import build_code_email
 from mastline.accounts.login import replace_password
 from mastline.accounts.rate_limits import build_code_limits, limit_failures
@@ -11,6 +11,7 @@ from mastline.accounts.schemas import CodeRedemptionRequest, LoginResponse
 from mastline.changes.context import WriteContext
 from mastline.core.clock import get_now
 from mastline.core.database import open_session
+from mastline.core.errors import NotFoundError
 from mastline.core.mail import Email, try_send_email
 from mastline.models.accounts import CodePurpose, User
 
@@ -25,6 +26,20 @@ def redeem_code(
     response = replace_password(context, user, request.password)
     context.commit()
     return response
+
+
+def issue_operator_reset_code(session: Session, email_address: str) -> IssuedCode:
+    """Issue a code that replaces the user's earlier ones, and commit."""
+    user = session.exec(
+        select(User).where(User.email == email_address).with_for_update(key_share=True)
+    ).first()
+    if user is None or not user.active:
+        raise NotFoundError("user_not_found", f"No active account has the address {email_address}")
+    context = WriteContext(session=session, org_id=user.org_id)
+    expire_codes(context, user.id)
+    issued_code = issue_code(context, user, "password_reset")
+    context.commit()
+    return issued_code
 
 
 async def email_reset_code(email_address: str) -> None:
