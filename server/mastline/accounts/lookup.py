@@ -1,10 +1,12 @@
-"""Resolves the user and region ids that payloads name, within the actor's organisation."""
+"""Finds regions and technicians within the actor's organisation."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
+from mastline.changes.actor import Actor
 from mastline.changes.context import UserWriteContext, WriteContext
 from mastline.core.errors import InvalidInputError, NotFoundError
 from mastline.models.accounts import Region, User
@@ -13,6 +15,16 @@ from mastline.models.accounts import Region, User
 def select_regions(org_id: UUID) -> SelectOfScalar[Region]:
     """Select the organisation's regions that are not deleted."""
     return select(Region).where(Region.org_id == org_id, col(Region.archived_at).is_(None))
+
+
+def list_managed_regions(session: Session, actor: Actor) -> list[Region]:
+    regions = session.exec(select_regions(actor.org_id).order_by(Region.name))
+    return [region for region in regions if actor.manages_region(region.id)]
+
+
+def list_active_technicians(session: Session, org_id: UUID) -> Sequence[User]:
+    statement = select(User).where(User.org_id == org_id, User.role == "technician", User.active)
+    return session.exec(statement.order_by(User.name)).all()
 
 
 def get_managed_region(context: UserWriteContext, region_id: UUID) -> Region:

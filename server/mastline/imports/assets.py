@@ -1,10 +1,6 @@
-"""Creates and updates assets from rows.
+"""Creates and updates assets from rows."""
 
-An asset is identified by its site and serial or, without a serial, by its site, type and make.
-"""
-
-from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping, Sequence, Set
 from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
@@ -12,6 +8,7 @@ from sqlalchemy import insert
 
 from mastline.assets.schemas import AssetCreatePayload, AssetUpdatePayload
 from mastline.changes.context import UserWriteContext
+from mastline.imports.asset_matching import AssetMatcher
 from mastline.imports.batches import (
     Outcomes,
     Values,
@@ -20,11 +17,11 @@ from mastline.imports.batches import (
     find_changed_values,
     validate_values,
 )
-from mastline.imports.lookup import find_installed_serials, list_site_assets, load_sites_by_code
+from mastline.imports.lookup import find_installed_serials, load_sites_by_code
 from mastline.imports.reading.asset_rows import AssetRow, infer_category
 from mastline.imports.reading.cells import quote_value
 from mastline.imports.reading.errors import InvalidValueError
-from mastline.imports.reading.tables import RowMessage
+from mastline.imports.reading.rows import RowMessage
 from mastline.imports.schemas import AssetImportOptions, ImportedRow
 from mastline.models.assets import Asset, AssetEvent, AssetEventKind, AssetStatus
 from mastline.models.sites import Site, build_code_key
@@ -37,19 +34,9 @@ FIELD_LABELS = {
     "status": "status",
 }
 
-# The site's id, then the case-folded serial, or the case-folded type and make.
-AssetKey = tuple[UUID, str] | tuple[UUID, str, str]
-
-
-def build_asset_key(site_id: UUID, serial: str, asset_type: str, make: str) -> AssetKey:
-    if serial:
-        return site_id, serial.casefold()
-    return site_id, asset_type.casefold(), make.casefold()
-
 
 @dataclass
 class AssetBatch:
-    unmatched_assets: Mapping[AssetKey, list[Asset]]
     installed_serials: Mapping[tuple[str, str], str]
     # Plain values: building an ORM object for each row takes longer than inserting it.
     new_assets: list[Values] = field(default_factory=list)
@@ -59,21 +46,24 @@ class AssetBatch:
 class AssetImport:
     """One run. Defaults apply to new assets only, and a blank cell leaves a stored value alone."""
 
-    def __init__(self, context: UserWriteContext, options: AssetImportOptions) -> None:
+    def __init__(
+        self, context: UserWriteContext, options: AssetImportOptions, matched_field_names: Set[str]
+    ) -> None:
         self.context = context
         self.options = options
         # By make and serial, and by site code and serial: where each first appears in the file.
         self.first_site_codes: dict[tuple[str, str], str] = {}
         self.first_row_numbers: dict[tuple[str, str], int] = {}
-        # Assets without a serial that an earlier row stands for.
-        self.matched_ids: set[UUID] = set()
+        self.matcher = AssetMatcher(matched_field_names)
         self.outcomes = Outcomes()
 
     def import_batch(self, rows: Sequence[AssetRow]) -> None:
         sites, accessible_ids = load_sites_by_code(
             self.context, [row.site_code for row in rows], should_lock=not self.options.dry_run
         )
-        batch = self._load_batch(rows, accessible_ids)
+        self.matcher.load_candidates(self.context.session, accessible_ids, rows)
+        serials = {row.serial for row in rows if row.serial}
+        batch = AssetBatch(find_installed_serials(self.context, serials))
         for row in rows:
             site = sites.get(build_code_key(row.site_code))
             try:
@@ -89,15 +79,6 @@ class AssetImport:
             if table_rows:
                 self.context.session.connection().execute(insert(table), table_rows)
 
-    def _load_batch(self, rows: Sequence[AssetRow], site_ids: set[UUID]) -> AssetBatch:
-        serials = {row.serial or "" for row in rows}
-        unmatched_assets = defaultdict(list)
-        for asset in list_site_assets(self.context.session, site_ids, serials):
-            if asset.id not in self.matched_ids:
-                key = build_asset_key(asset.site_id, asset.serial, asset.type, asset.make)
-                unmatched_assets[key].append(asset)
-        return AssetBatch(unmatched_assets, find_installed_serials(self.context, serials - {""}))
-
     def _import_row(self, row: AssetRow, site: Site, batch: AssetBatch) -> None:
         if row.serial:
             site_serial = (site.code_key, row.serial.casefold())
@@ -108,21 +89,10 @@ class AssetImport:
                     f"is already on row {first_row_number}."
                 )
         values = drop_missing_values({name: getattr(row, name) for name in FIELD_LABELS})
-        key = build_asset_key(site.id, row.serial or "", row.type, row.make or "")
-        if candidates := batch.unmatched_assets.get(key):
-            # Among look-alikes, prefer one that this row describes exactly.
-            exact_indexes = (
-                index
-                for index, asset in enumerate(candidates)
-                if not find_changed_values(values, asset)
-            )
-            asset = candidates.pop(next(exact_indexes, 0))
-            asset_id = asset.id
+        if asset := self.matcher.take_match(row, site, values):
             self._update_asset(row, site, asset, find_changed_values(values, asset), batch)
         else:
-            asset_id = self._create_asset(row, site, values, batch)
-        if not row.serial:
-            self.matched_ids.add(asset_id)
+            self.matcher.exclude_asset(self._create_asset(row, site, values, batch))
 
     def _create_asset(self, row: AssetRow, site: Site, values: Values, batch: AssetBatch) -> UUID:
         category = row.category or infer_category(row.type) or self.options.default_category

@@ -8,7 +8,7 @@ from pydantic import BaseModel, ValidationError
 from pydantic.alias_generators import to_snake
 
 from mastline.imports.reading.errors import InvalidValueError
-from mastline.imports.reading.tables import RowMessage
+from mastline.imports.reading.rows import RowMessage
 from mastline.imports.schemas import ImportedRow
 
 Values = dict[str, Any]

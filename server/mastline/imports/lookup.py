@@ -6,25 +6,12 @@ from uuid import UUID
 from sqlalchemy import ARRAY, ColumnElement, String, any_, literal
 from sqlmodel import Session, col, func, select
 
-from mastline.accounts.lookup import select_regions
 from mastline.changes.access import select_accessible_site_ids
-from mastline.changes.actor import Actor
 from mastline.changes.context import UserWriteContext
 from mastline.core.database import match_any
-from mastline.models.accounts import Region, User
 from mastline.models.assets import Asset
 from mastline.models.changes import SiteAccess
 from mastline.models.sites import Site, build_code_key
-
-
-def list_managed_regions(session: Session, actor: Actor) -> list[Region]:
-    regions = session.exec(select_regions(actor.org_id).order_by(Region.name))
-    return [region for region in regions if actor.manages_region(region.id)]
-
-
-def list_active_technicians(session: Session, org_id: UUID) -> Sequence[User]:
-    statement = select(User).where(User.org_id == org_id, User.role == "technician", User.active)
-    return session.exec(statement.order_by(User.name)).all()
 
 
 def load_sites_by_code(
@@ -56,11 +43,13 @@ def load_sites_by_code(
 
 
 def list_site_assets(
-    session: Session, site_ids: Collection[UUID], serials: Collection[str]
+    session: Session, site_ids: Collection[UUID], serials: Collection[str] | None
 ) -> Sequence[Asset]:
     statement = select(Asset).where(
-        match_any(Asset.site_id, site_ids), _match_serials(serials), col(Asset.deleted_at).is_(None)
+        match_any(Asset.site_id, site_ids), col(Asset.deleted_at).is_(None)
     )
+    if serials is not None:
+        statement = statement.where(_match_serials(serials))
     return session.exec(statement.order_by(col(Asset.created_at), col(Asset.id))).all()
 
 

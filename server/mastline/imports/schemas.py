@@ -8,8 +8,8 @@ from pydantic import Field, Json
 from mastline.core.schemas import ApiModel, OptionalName
 from mastline.imports.reading.dates import DateOrder
 from mastline.imports.reading.numbers import DecimalSeparator
+from mastline.imports.reading.rows import RowMessage
 from mastline.imports.reading.sources import Encoding
-from mastline.imports.reading.tables import RowMessage
 from mastline.models.assets import AssetCategory
 from mastline.sites.schemas import TankCapacity
 

@@ -20,8 +20,9 @@ from mastline.imports.batches import Outcomes
 from mastline.imports.reading.asset_rows import read_asset_rows
 from mastline.imports.reading.columns import ImportField
 from mastline.imports.reading.errors import FileTooLargeError, UnreadableFileError
+from mastline.imports.reading.rows import RowMessage
 from mastline.imports.reading.site_rows import read_site_rows
-from mastline.imports.reading.tables import ReadOptions, RowMessage, Table, find_table
+from mastline.imports.reading.tables import ReadOptions, Table, find_table
 from mastline.imports.schemas import (
     AssetImportOptions,
     ImportOptions,
@@ -55,7 +56,7 @@ def import_assets(
 ) -> ImportResult:
     with _convert_file_errors():
         parsed_rows = read_asset_rows(table, _build_read_options(options))
-    asset_import = AssetImport(context, options)
+    asset_import = AssetImport(context, options, matched_field_names=set(table.column_mapping))
     _run_batches(context, parsed_rows.rows, asset_import.import_batch)
     return _build_result(table, parsed_rows.errors, asset_import.outcomes)
 
@@ -103,12 +104,13 @@ def _build_read_options(options: ImportOptions) -> ReadOptions:
 
 
 def _build_result(table: Table, parse_errors: list[RowMessage], outcomes: Outcomes) -> ImportResult:
+    table_warnings = [RowMessage(table.header_row_number, message) for message in table.warnings]
     return ImportResult(
         created_count=len(outcomes.created),
         updated_count=len(outcomes.updated),
         unchanged_count=outcomes.unchanged_count,
         errors=sorted([*parse_errors, *outcomes.errors], key=attrgetter("row_number")),
-        warnings=outcomes.warnings,
+        warnings=[*table_warnings, *outcomes.warnings],
         created=outcomes.created,
         updated=outcomes.updated,
         headers=table.headers,

@@ -1,11 +1,17 @@
 """Creates and updates sites from rows. A site is identified by its code."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from sqlalchemy import insert
 
-from mastline.accounts.lookup import get_assignable_technician, get_managed_region
+from mastline.accounts.lookup import (
+    get_assignable_technician,
+    get_managed_region,
+    list_active_technicians,
+    list_managed_regions,
+)
 from mastline.changes.context import UserWriteContext
 from mastline.core.errors import InvalidInputError
 from mastline.imports.batches import (
@@ -16,15 +22,11 @@ from mastline.imports.batches import (
     find_changed_values,
     validate_values,
 )
-from mastline.imports.lookup import (
-    list_active_technicians,
-    list_managed_regions,
-    load_sites_by_code,
-)
+from mastline.imports.lookup import load_sites_by_code
 from mastline.imports.reading.cells import normalise_name, quote_value
 from mastline.imports.reading.errors import InvalidValueError
+from mastline.imports.reading.rows import RowMessage
 from mastline.imports.reading.site_rows import SiteRow
-from mastline.imports.reading.tables import RowMessage
 from mastline.imports.schemas import ImportedRow, SiteImportOptions
 from mastline.models.sites import Site, build_code_key
 from mastline.sites.rules import validate_site_position
@@ -54,7 +56,11 @@ class SiteImport:
         if options.default_region_id is not None:
             self.default_region_id = get_managed_region(context, options.default_region_id).id
         technicians = list_active_technicians(context.session, context.org_id)
-        self.technician_ids = {user.email: user.id for user in technicians}
+        # By case-folded email address and by case-folded name.
+        self.technician_ids: dict[str, list[UUID]] = defaultdict(list)
+        for user in technicians:
+            for key in {user.email.casefold(), user.name.casefold()}:
+                self.technician_ids[key].append(user.id)
         self.first_row_numbers: dict[str, int] = {}
         self.outcomes = Outcomes()
 
@@ -102,7 +108,7 @@ class SiteImport:
                 "region_id": self._find_region_id(row.region_name),
                 "tank_capacity_l": row.tank_capacity_l,
                 "burn_rate_lph": row.burn_rate_lph,
-                "technician_id": self._find_technician_id(row.technician_email),
+                "technician_id": self._find_technician_id(row.technician),
             }
         )
 
@@ -117,16 +123,21 @@ class SiteImport:
             )
         return region_id
 
-    def _find_technician_id(self, email: str | None) -> UUID | None:
-        if email is None:
+    def _find_technician_id(self, name_or_email: str | None) -> UUID | None:
+        if name_or_email is None:
             return None
-        technician_id = self.technician_ids.get(email.lower())
-        if technician_id is None:
+        technician_ids = self.technician_ids.get(name_or_email.casefold())
+        if not technician_ids:
             raise InvalidValueError(
-                f"No active technician has the email address {quote_value(email)}. "
+                f"No active technician has the name or email {quote_value(name_or_email)}. "
                 "Invite them in the app, or leave the column unmatched."
             )
-        return technician_id
+        if len(technician_ids) > 1:
+            raise InvalidValueError(
+                f"Several technicians are called {quote_value(name_or_email)}. "
+                "Write the email address instead."
+            )
+        return technician_ids[0]
 
     def _plan_creation(self, row: SiteRow, values: Values, code_key: str) -> Values:
         site = {

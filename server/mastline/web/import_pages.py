@@ -5,12 +5,12 @@ from fastapi import Request, Response
 from pydantic import ValidationError
 from starlette.datastructures import FormData, UploadFile
 
+from mastline.accounts.lookup import list_managed_regions
 from mastline.changes.context import UserWriteContext, begin_user_write
 from mastline.core.database import DatabaseSession
 from mastline.core.errors import ApiError, InvalidInputError, convert_validation_errors
 from mastline.core.limits import MAX_IMPORT_BYTES
 from mastline.imports import service
-from mastline.imports.lookup import list_managed_regions
 from mastline.imports.reading.asset_rows import ASSET_FIELDS
 from mastline.imports.reading.site_rows import SITE_FIELDS
 from mastline.imports.reading.tables import Table

@@ -6,6 +6,7 @@ from fastapi import Query, Request, Response
 from pydantic import ValidationError
 from sqlmodel import Session
 
+from mastline.accounts.lookup import list_active_technicians
 from mastline.changes.actor import Actor
 from mastline.changes.context import begin_user_write
 from mastline.core.clock import get_now
@@ -13,7 +14,6 @@ from mastline.core.database import DatabaseSession
 from mastline.core.errors import ApiError
 from mastline.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from mastline.core.schemas import OptionalName
-from mastline.imports.lookup import list_active_technicians
 from mastline.sites.lookup import get_readable_site
 from mastline.tickets.creation import create_user_ticket
 from mastline.tickets.rules import DUE_PERIODS

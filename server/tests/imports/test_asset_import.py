@@ -52,6 +52,28 @@ def test_look_alikes_in_different_batches_are_all_created(admin, site):
     assert get_counts(import_assets(admin, *["TWR-0142,Antenna,,,,"] * 2_001)) == (2_001, 0, 0, 0)
 
 
+def test_file_without_serial_and_make_columns_updates_the_stored_asset(admin, site):
+    import_assets(admin, "TWR-0142,Radio,R-1,Nokia,,")
+
+    post_import(admin, "assets", build_csv("Site,Type,Status", "TWR-0142,Radio,Faulty"))
+
+    [asset] = admin.list_records("asset")
+    assert (asset["serial"], asset["make"], asset["status"]) == ("R-1", "Nokia", "faulty")
+
+
+def test_change_that_fits_several_serials_is_refused(admin, site):
+    import_assets(admin, "TWR-0142,Radio,R-1,,,", "TWR-0142,Radio,R-2,,,")
+    content = build_csv("Site,Type,Status", "TWR-0142,Radio,In service", "TWR-0142,Radio,Faulty")
+
+    assert get_counts(post_import(admin, "assets", content)) == (0, 0, 1, 1)
+
+
+def test_blank_serial_cell_does_not_match_an_asset_with_a_serial(admin, site):
+    import_assets(admin, "TWR-0142,Radio,R-1,Nokia,,")
+
+    assert get_counts(import_assets(admin, "TWR-0142,Radio,,Nokia,,")) == (1, 0, 0, 0)
+
+
 def test_repeated_serial_at_one_site_is_refused(admin, site):
     response = import_assets(admin, "TWR-0142,Radio,R-1,,,", "TWR-0142,Radio,r-1,,,")
 

@@ -36,6 +36,9 @@ def list_positions(parsed_rows):
         ["Site list, March", "", ",,", "code,lat,lng", ",,", "A1,6.5,3.25", ""],
         ["code,lat,lng", "A1,6.5,3.25", "code,lat,lng", "Total,6.5,3.25"],
         ['\ufeff"Code site";shape;geo_point_2d', 'A1;"{""a"": [1, 2]}";6.5, 3.25'],
+        ["no,code,lat,lng", "1,A1,6.5,3.25", "Total:,,,"],
+        ["landlord,code,lat,lng", "TOTAL,A1,6.5,3.25"],
+        ["code,Latitude (N/S),Longitude (E/W),Tank (L)", "A1,6.5,3.25,500"],
         ["code;Lat/Long", "A1;6.5 3.25"],
         ["code;lon_lat", "A1;3.25 6.5"],
     ],
@@ -129,7 +132,8 @@ def test_coordinates_settle_a_thousands_separator():
         ("A2,6,5,3,25,", "This row has more cells than the header."),
         ("1.23E+11,6.5,3.25", "Site code: “1.23E+11” was turned into a date or a rounded number"),
         ("#REF!,6.5,3.25", "Site code: “#REF!” is a formula error."),
-        ("A2,6.5,3.25,1.500", "Tank capacity: “1.500” reads as 1.5 L"),
+        ("A2,6.5,3.25,10.000", "Tank capacity: “10.000” could mean 10 or 10000."),
+        ("A2,6.5,3.25,1.5", "Tank capacity: “1.5” reads as 1.5 L"),
     ],
 )
 def test_refused_row_has_its_row_number_and_cause(line, expected_message):
@@ -148,6 +152,10 @@ def test_refused_row_has_its_row_number_and_cause(line, expected_message):
         (b"Property Name,Rent,,\nHill,200,,x\n", "Coordinates are missing"),
         (b"code,Lat deg,Lat min,lng\nA1,6,30,3\n", "No column was found for: latitude"),
         (b'code,lat,lng\nA1,6,3\n"A2,6,3\nA3,6,3\n', "Row 3 has a stray quotation mark"),
+        (b"code,lat,lng,Tank (US gal)\nA1,6,3,500\n", "is in another unit"),
+        (b"code,lat,lng,Burn rate (L/day)\nA1,6,3,60\n", "is in another unit"),
+        (b"code,lat,Longitude (W)\nA1,40.5,74.2\n", "gives the hemisphere apart"),
+        (b"code,lat,long,Long dir\nA1,40.5,74.2,W\n", "gives the hemisphere apart"),
         (b"PK\x03\x04 truncated", "can’t be read"),
         (b"\xd0\xcf\x11\xe0 legacy", "Save it as XLSX"),
     ],
@@ -210,3 +218,25 @@ def test_workbook_date_is_never_ambiguous():
     [row] = read_assets(save_workbook(build_workbook(Assets=rows))).rows
 
     assert row.installed_on == date(2024, 2, 1)
+
+
+def test_serial_column_that_numbers_the_rows_is_refused():
+    content = build_csv("S/N,site,type", "1,A1,Radio", "2,A1,Tower")
+
+    with pytest.raises(UnreadableFileError, match="“S/N” only numbers the rows"):
+        read_assets(content)
+
+
+@pytest.mark.parametrize("placeholder", ["NIL", "Unknown", "n.a.", "?"])
+def test_placeholder_is_not_a_serial(placeholder):
+    [row] = read_assets(build_csv("site,type,serial", f"A1,Radio,{placeholder}")).rows
+
+    assert row.serial is None
+
+
+def test_assumed_code_page_gives_a_warning():
+    content = build_csv("code,name,lat,lng", "A1,Łódź,51.7,19.4", encoding="cp1250")
+
+    [warning] = find_table(content, SITE_FIELDS, ReadOptions()).warnings
+
+    assert warning.startswith("The file is not UTF-8")

@@ -79,6 +79,25 @@ def test_technician_column_grants_access(admin, technician):
     assert list_sites(technician, "code") == [("A1",)]
 
 
+def test_technician_is_matched_by_name(admin, technician):
+    content = build_csv("code,lat,lng,technician", f"A1,6,3,{technician.user.name.upper()}")
+
+    post_import(admin, "sites", content)
+
+    assert list_sites(technician, "code") == [("A1",)]
+
+
+def test_unread_sheet_with_the_same_columns_gives_a_warning(admin):
+    header = ["code", "lat", "lng"]
+    workbook = build_workbook(
+        North=[header, ["N1", 9, 7]], South=[header, ["S1", 5, 7]], Notes=[["Author", "Ada"]]
+    )
+
+    [warning] = post_import(admin, "sites", save_workbook(workbook)).json()["warnings"]
+
+    assert warning["message"].startswith("Sheet “South” has similar columns but was not read.")
+
+
 def test_region_change_removes_the_site_from_its_former_supervisor(organisation, supervisor, site):
     organisation.create_region("North")
     supervisor.pull()
@@ -103,7 +122,7 @@ def test_default_region_is_required_when_there_are_several(organisation, admin):
         ("A2,6,3,North,,", "Region “North” is not one of your regions."),
         ("A2,6,3,,-5,", "Tank capacity should be greater than or equal to 0."),
         ("A2,6,3,,1e999,", "Tank capacity should be a finite number."),
-        ("A2,6,3,,,nobody@example.com", "No active technician has the email address"),
+        ("A2,6,3,,,nobody@example.com", "No active technician has the name or email"),
         (f"{'A' * 65},6,3,,,", "Code should have at most 64 characters."),
         ("FAR-1,6,3,,,", "Site code “FAR-1” is in use outside your regions."),
     ],

@@ -132,6 +132,10 @@ def test_unambiguous_date_is_parsed(value):
     assert parse_date(value, None) == date(2021, 3, 25)
 
 
+def test_british_abbreviation_of_september_is_parsed():
+    assert parse_date("05-Sept-21", None) == date(2021, 9, 5)
+
+
 def test_ambiguous_date_is_refused_with_both_meanings():
     with pytest.raises(InvalidValueError, match="could mean 2 January 2024 or 1 February 2024"):
         parse_date("01/02/2024", None)

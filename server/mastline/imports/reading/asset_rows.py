@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from functools import cache, partial
@@ -13,17 +13,10 @@ from mastline.imports.reading.cells import (
 )
 from mastline.imports.reading.columns import ImportField
 from mastline.imports.reading.dates import infer_date_order, parse_date
-from mastline.imports.reading.errors import InvalidValueError
+from mastline.imports.reading.errors import InvalidValueError, UnreadableFileError
+from mastline.imports.reading.rows import ParsedRows, RawRow, parse_rows, read_raw_rows
 from mastline.imports.reading.site_rows import SITE_CODE_NAMES
-from mastline.imports.reading.tables import (
-    ParsedRows,
-    RawRow,
-    ReadOptions,
-    Table,
-    check_required_columns,
-    parse_rows,
-    read_raw_rows,
-)
+from mastline.imports.reading.tables import ReadOptions, Table, check_required_columns
 
 SITE_CODE = ImportField("siteCode", "Site code", f"{SITE_CODE_NAMES}, site", is_required=True)
 TYPE = ImportField(
@@ -51,9 +44,12 @@ STATUSES = {
     **dict.fromkeys(("removed", "decommissioned", "retired", "scrapped"), "removed"),
 }
 TYPE_WORDS = {
-    "active": {"rectifier", "radio", "antenna", "bts", "rru", "bbu", "microwave", "router"},
-    "passive": {"tower", "mast", "shelter", "battery", "batteries", "generator", "tank", "fence"},
+    "active": split_words("rectifier radio antenna bts rru bbu microwave router station"),
+    "passive": split_words(
+        "tower mast shelter battery batteries generator tank fence conditioner solar transfer"
+    ),
 }
+SERIAL_PLACEHOLDERS = frozenset({"", "na", "nil", "tbc", "tbd", "unknown", "notavailable"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -72,7 +68,8 @@ class AssetRow:
 
 def read_asset_rows(table: Table, options: ReadOptions) -> ParsedRows[AssetRow]:
     check_required_columns(table, ASSET_FIELDS)
-    raw_rows = read_raw_rows(table)
+    raw_rows = read_raw_rows(table, SITE_CODE)
+    _check_serials_are_not_row_numbers(table, raw_rows)
     date_order = options.date_order or infer_date_order(
         row.cells.get(INSTALLED_ON.name) for row in raw_rows
     )
@@ -89,7 +86,7 @@ def read_asset_rows(table: Table, options: ReadOptions) -> ParsedRows[AssetRow]:
             site_code=row.parse_required(SITE_CODE, parse_identifier),
             type=row.parse_required(TYPE, parse_text),
             category=row.parse_optional(CATEGORY, parse_category),
-            serial=row.parse_optional(SERIAL, parse_identifier),
+            serial=row.parse_optional(SERIAL, _parse_serial),
             make=row.parse_optional(MAKE, parse_text),
             installed_on=row.parse_optional(INSTALLED_ON, parse_install_date),
             status=row.parse_optional(STATUS, parse_status),
@@ -101,8 +98,26 @@ def read_asset_rows(table: Table, options: ReadOptions) -> ParsedRows[AssetRow]:
 def infer_category(asset_type: str) -> str | None:
     """Return the category of a well-known type, or None if the type suggests neither or both."""
     words = set(split_words(asset_type))
-    categories = [category for category, type_words in TYPE_WORDS.items() if words & type_words]
+    categories = [
+        category for category, type_words in TYPE_WORDS.items() if words.intersection(type_words)
+    ]
     return categories[0] if len(categories) == 1 else None
+
+
+def _check_serials_are_not_row_numbers(table: Table, raw_rows: Sequence[RawRow]) -> None:
+    """Many lists number their rows in a column called S/N."""
+    if len(raw_rows) > 1 and all(
+        row.cells.get(SERIAL.name) == str(ordinal) for ordinal, row in enumerate(raw_rows, start=1)
+    ):
+        raise UnreadableFileError(
+            f"Column {quote_value(table.column_mapping[SERIAL.name])} only numbers the rows. "
+            "Match Serial to another column, or leave it unmatched."
+        )
+
+
+def _parse_serial(value: Value) -> str | None:
+    serial = parse_identifier(value)
+    return None if normalise_name(serial) in SERIAL_PLACEHOLDERS else serial
 
 
 def _parse_choice(value: Value, choices: Mapping[str, str], hint: str) -> str:

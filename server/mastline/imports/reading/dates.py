@@ -13,6 +13,8 @@ ORDERED_FORMATS: dict[DateOrder, str] = {"day_first": "%d %m %Y", "month_first":
 TIME_OF_DAY = re.compile(r"(T|,? )\d{1,2}:\d{2}.*$")
 WEEKDAY = re.compile(r"^(mon|tue|wed|thu|fri|sat|sun)[a-z]*", re.IGNORECASE)
 ORDINAL_SUFFIX = re.compile(r"(?<=\d)(st|nd|rd|th)\b", re.IGNORECASE)
+# British locales abbreviate September with four letters, which `strptime` does not read.
+SEPTEMBER_ABBREVIATION = re.compile(r"\bsept\b", re.IGNORECASE)
 COMPACT_DATE = re.compile(r"^((?:19|20)\d\d)(\d\d)(\d\d)$")
 # A date whose cell lost its format is saved as a count of days: 20000 to 59999 is 1954 to 2064.
 EXCEL_SERIAL_DATE = re.compile(r"[2-5]\d{4}")
@@ -36,6 +38,7 @@ def list_interpretations(text: str) -> dict[DateOrder, date]:
     if EXCEL_SERIAL_DATE.fullmatch(text):
         return dict.fromkeys(ORDERED_FORMATS, EXCEL_EPOCH + timedelta(days=int(text)))
     date_text = ORDINAL_SUFFIX.sub("", WEEKDAY.sub("", TIME_OF_DAY.sub("", text)))
+    date_text = SEPTEMBER_ABBREVIATION.sub("Sep", date_text)
     parts = " ".join(re.findall(r"\d+|[^\W\d_]+", COMPACT_DATE.sub(r"\1 \2 \3", date_text)))
     for date_format in UNAMBIGUOUS_FORMATS:
         if parsed_date := _parse_with_format(parts, date_format):

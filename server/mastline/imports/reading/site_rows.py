@@ -16,16 +16,15 @@ from mastline.imports.reading.coordinates import (
     parse_position,
 )
 from mastline.imports.reading.errors import InvalidValueError
-from mastline.imports.reading.numbers import DecimalSeparator, infer_decimal_separator, parse_number
-from mastline.imports.reading.tables import (
-    ParsedRows,
-    RawRow,
-    ReadOptions,
-    Table,
-    check_required_columns,
-    parse_rows,
-    read_raw_rows,
+from mastline.imports.reading.numbers import (
+    DecimalSeparator,
+    infer_decimal_separator,
+    list_interpretations,
+    parse_number,
 )
+from mastline.imports.reading.rows import ParsedRows, RawRow, parse_rows, read_raw_rows
+from mastline.imports.reading.site_headers import check_hemisphere_headers, check_litre_header
+from mastline.imports.reading.tables import ReadOptions, Table, check_required_columns
 
 MIN_TANK_CAPACITY_L = 10
 
@@ -74,7 +73,7 @@ BURN_RATE = ImportField(
     "burnRateLph", "Burn rate", "burn rate lph, burn rate l/h, burn rate, litres per hour, lph"
 )
 TECHNICIAN = ImportField(
-    "technicianEmail", "Technician’s email", "technician email, technician, engineer email"
+    "technician", "Technician", "technician email, technician, technician name, engineer email"
 )
 SITE_FIELDS = (CODE, NAME, LAT, LNG, REGION, TANK_CAPACITY, BURN_RATE, TECHNICIAN)
 NUMERIC_FIELDS = (LAT, LNG, TANK_CAPACITY, BURN_RATE)
@@ -92,12 +91,13 @@ class SiteRow:
     region_name: str | None
     tank_capacity_l: float | None
     burn_rate_lph: float | None
-    technician_email: str | None
+    technician: str | None
 
 
 def read_site_rows(table: Table, options: ReadOptions) -> ParsedRows[SiteRow]:
     check_required_columns(table, SITE_FIELDS)
-    raw_rows = read_raw_rows(table)
+    _check_headers(table)
+    raw_rows = read_raw_rows(table, CODE)
     decimal_separator = options.decimal_separator or infer_decimal_separator(
         row.cells.get(field.name) for row in raw_rows for field in NUMERIC_FIELDS
     )
@@ -106,7 +106,11 @@ def read_site_rows(table: Table, options: ReadOptions) -> ParsedRows[SiteRow]:
     parse_pair = partial(parse_position, is_longitude_first=_is_longitude_first(position_header))
     parse_latitude = partial(parse_coordinate, axis=LATITUDE)
     parse_longitude = partial(parse_coordinate, axis=LONGITUDE)
-    parse_capacity = partial(_parse_tank_capacity, decimal_separator=decimal_separator)
+    parse_capacity = partial(
+        _parse_tank_capacity,
+        decimal_separator=decimal_separator,
+        is_inferred=options.decimal_separator is None,
+    )
     parse_rate = partial(parse_number, decimal_separator=decimal_separator)
 
     def parse_row(row: RawRow) -> SiteRow:
@@ -125,10 +129,17 @@ def read_site_rows(table: Table, options: ReadOptions) -> ParsedRows[SiteRow]:
             region_name=row.parse_optional(REGION, parse_text),
             tank_capacity_l=row.parse_optional(TANK_CAPACITY, parse_capacity),
             burn_rate_lph=row.parse_optional(BURN_RATE, parse_rate),
-            technician_email=row.parse_optional(TECHNICIAN, parse_text),
+            technician=row.parse_optional(TECHNICIAN, parse_text),
         )
 
     return parse_rows(raw_rows, parse_row)
+
+
+def _check_headers(table: Table) -> None:
+    coordinate_headers = {table.column_mapping[field.name] for field in (LAT, LNG)}
+    check_hemisphere_headers(coordinate_headers, set(table.headers))
+    for field in (TANK_CAPACITY, BURN_RATE):
+        check_litre_header(table.column_mapping.get(field.name, ""))
 
 
 def _is_longitude_first(header: str) -> bool:
@@ -136,12 +147,20 @@ def _is_longitude_first(header: str) -> bool:
     return bool(axis_words) and not axis_words[0].startswith("lat")
 
 
-def _parse_tank_capacity(value: Value, decimal_separator: DecimalSeparator | None) -> float:
+def _parse_tank_capacity(
+    value: Value, decimal_separator: DecimalSeparator | None, *, is_inferred: bool
+) -> float:
     capacity_l = parse_number(value, decimal_separator)
-    # Coordinates pasted with a decimal point must not turn a German "1.000" into one litre.
+    # Coordinates pasted with a decimal point must not turn a German "10.000" into ten litres.
+    if (
+        is_inferred
+        and isinstance(value, str)
+        and capacity_l < max(list_interpretations(value).values())
+    ):
+        return parse_number(value, decimal_separator=None)
     if 0 < capacity_l < MIN_TANK_CAPACITY_L:
         raise InvalidValueError(
             f"{quote_value(value)} reads as {capacity_l:g} L, which is too small for a tank. "
-            "Choose the decimal separator, or write litres without a thousands separator."
+            "Write it in litres, or 0 for no tank."
         )
     return capacity_l

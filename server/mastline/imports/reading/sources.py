@@ -45,6 +45,7 @@ class RowSource:
 
     iterate_rows: Callable[[], Iterator[Sequence[Cell]]]
     sheet_name: str | None = None
+    is_code_page_assumed: bool = False
 
 
 def list_row_sources(content: bytes, encoding: Encoding | None) -> list[RowSource]:
@@ -64,7 +65,12 @@ def list_row_sources(content: bytes, encoding: Encoding | None) -> list[RowSourc
     utf8_content = match.output()
     if any(len(line[0]) > MAX_LINE_BYTES for line in re.finditer(rb"[^\r\n]+", utf8_content)):
         raise FileTooLargeError("A line of the file is longer than 1 MB. Check that it is a table.")
-    return [RowSource(partial(_iterate_csv, utf8_content, delimiter)) for delimiter in DELIMITERS]
+    # Western and Central European code pages cannot be told apart reliably.
+    is_assumed = encoding is None and match.encoding == "cp1252"
+    return [
+        RowSource(partial(_iterate_csv, utf8_content, delimiter), is_code_page_assumed=is_assumed)
+        for delimiter in DELIMITERS
+    ]
 
 
 def _iterate_csv(utf8_content: bytes, delimiter: str) -> Iterator[Sequence[Cell]]:

@@ -1,14 +1,12 @@
-"""Finds the table in a file, and reads the cells of its matched columns."""
+"""Finds the table in a file: its sheet or delimiter, its header row and its columns."""
 
 import re
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from contextlib import suppress
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from itertools import islice
-from typing import Generic, TypeVar
 
-from mastline.core.limits import MAX_IMPORT_ROW_COUNT
-from mastline.imports.reading.cells import Cell, Value, clean_cell, quote_value
+from mastline.imports.reading.cells import Cell, clean_cell, quote_value
 from mastline.imports.reading.columns import (
     ColumnMapping,
     ImportField,
@@ -17,11 +15,7 @@ from mastline.imports.reading.columns import (
     name_columns,
 )
 from mastline.imports.reading.dates import DateOrder
-from mastline.imports.reading.errors import (
-    FileTooLargeError,
-    InvalidValueError,
-    UnreadableFileError,
-)
+from mastline.imports.reading.errors import FileTooLargeError, UnreadableFileError
 from mastline.imports.reading.numbers import DecimalSeparator
 from mastline.imports.reading.sources import (
     EXCEL_ROW_COUNT,
@@ -35,9 +29,6 @@ HEADER_SEARCH_ROW_COUNT = 30
 # A title or a data row can contain one common name by chance.
 MIN_HEADER_MATCH_COUNT = 2
 DECIMAL_NUMBER = re.compile(r"-?\d+[.,]\d+")
-TOTAL_ROW_LABELS = frozenset({"total", "totals", "subtotal", "grand total"})
-
-ParsedT = TypeVar("ParsedT")
 
 
 @dataclass(frozen=True)
@@ -58,38 +49,8 @@ class Table:
     header_row_number: int
     headers: list[str]
     column_mapping: dict[str, str]
-
-
-@dataclass(frozen=True, slots=True)
-class RowMessage:
-    row_number: int
-    message: str
-
-
-@dataclass(frozen=True, slots=True)
-class RawRow:
-    row_number: int
-    cells: dict[str, Value]
-    has_surplus_cells: bool
-
-    def parse_optional(
-        self, source: ImportField, parse: Callable[[Value], ParsedT]
-    ) -> ParsedT | None:
-        return self.parse_required(source, parse) if source.name in self.cells else None
-
-    def parse_required(self, source: ImportField, parse: Callable[[Value], ParsedT]) -> ParsedT:
-        if source.name not in self.cells:
-            raise InvalidValueError(f"{source.label} is missing.")
-        try:
-            return parse(self.cells[source.name])
-        except InvalidValueError as error:
-            raise InvalidValueError(f"{source.label}: {error}") from None
-
-
-@dataclass(frozen=True)
-class ParsedRows(Generic[ParsedT]):
-    rows: list[ParsedT]
-    errors: list[RowMessage]
+    # What was assumed about the whole file, for the user to check.
+    warnings: Sequence[str] = ()
 
 
 def find_table(content: bytes, fields: Sequence[ImportField], options: ReadOptions) -> Table:
@@ -109,13 +70,32 @@ def find_table(content: bytes, fields: Sequence[ImportField], options: ReadOptio
     ]
     if not candidates:
         raise UnreadableFileError(
-            "No table was found. The file needs a row of column headers, with data below it."
+            "No table was found. The file needs a row of column headers, with data below it. "
+            "If it has one, save it as CSV UTF-8 or XLSX."
         )
     table = max(candidates, key=_score_table)
     for requested_header in filter(None, options.column_mapping.values()):
         if not find_header(table.headers, requested_header):
             raise UnreadableFileError(f"There is no column {quote_value(requested_header)}.")
-    return table
+    return replace(table, warnings=_list_warnings(table, candidates))
+
+
+def _list_warnings(table: Table, candidates: Sequence[Table]) -> list[str]:
+    if table.source.is_code_page_assumed:
+        return [
+            "The file is not UTF-8, so it was read as Western European text. "
+            "If letters look wrong, choose the text encoding or save it as CSV UTF-8."
+        ]
+    other_sheet_names = dict.fromkeys(
+        candidate.source.sheet_name
+        for candidate in candidates
+        if candidate.source.sheet_name != table.source.sheet_name
+        and len(candidate.column_mapping) >= MIN_HEADER_MATCH_COUNT
+    )
+    return [
+        f"Sheet “{sheet_name}” has similar columns but was not read. Import it separately."
+        for sheet_name in other_sheet_names
+    ]
 
 
 def _check_field_names(fields: Sequence[ImportField], column_mapping: ColumnMapping) -> None:
@@ -132,7 +112,7 @@ def _list_header_candidates(source: RowSource) -> list[tuple[int, list[str]]]:
     rows = []
     # A wrong delimiter makes quoting invalid. A real fault is reported when the rows are read.
     with suppress(UnreadableFileError):
-        for row_number, cells in islice(_iterate_filled_rows(source), HEADER_SEARCH_ROW_COUNT):
+        for row_number, cells in islice(iterate_filled_rows(source), HEADER_SEARCH_ROW_COUNT):
             rows.append((row_number, cells[:MAX_COLUMN_COUNT]))
     return [(row_number, name_columns(cells)) for row_number, cells in rows if _is_header(cells)]
 
@@ -154,64 +134,12 @@ def _score_table(table: Table) -> tuple[int, int]:
     )
 
 
-def _iterate_filled_rows(source: RowSource) -> Iterator[tuple[int, Sequence[Cell]]]:
+def iterate_filled_rows(source: RowSource) -> Iterator[tuple[int, Sequence[Cell]]]:
     for row_number, cells in enumerate(source.iterate_rows(), start=1):
         if row_number > EXCEL_ROW_COUNT:
             raise FileTooLargeError("The file has too many blank rows. Remove them and try again.")
         if any(clean_cell(cell) is not None for cell in cells):
             yield row_number, cells
-
-
-def read_raw_rows(table: Table) -> list[RawRow]:
-    """Read the matched columns of each data row. Other columns are not kept in memory."""
-    indexes = {name: table.headers.index(header) for name, header in table.column_mapping.items()}
-    is_delimited = table.source.sheet_name is None
-    header_cells: Sequence[Cell] = ()
-    rows: list[RawRow] = []
-    for row_number, cells in _iterate_filled_rows(table.source):
-        if row_number == table.header_row_number:
-            header_cells = cells
-        if row_number <= table.header_row_number or cells == header_cells or _is_total_row(cells):
-            continue
-        if len(rows) == MAX_IMPORT_ROW_COUNT:
-            raise FileTooLargeError(
-                f"The file has more than {MAX_IMPORT_ROW_COUNT:,} rows. Split it into parts."
-            )
-        values = {
-            name: value
-            for name, index in indexes.items()
-            if index < len(cells) and (value := clean_cell(cells[index])) is not None
-        }
-        has_surplus_cells = is_delimited and any(map(clean_cell, cells[len(header_cells) :]))
-        rows.append(RawRow(row_number, values, has_surplus_cells))
-    if not rows:
-        raise UnreadableFileError("The file has column headers but no rows below them.")
-    return rows
-
-
-def _is_total_row(cells: Sequence[Cell]) -> bool:
-    label = next(filter(None, map(clean_cell, cells)), "")
-    return str(label).lower().rstrip(":") in TOTAL_ROW_LABELS
-
-
-def parse_rows(
-    raw_rows: list[RawRow], parse_row: Callable[[RawRow], ParsedT]
-) -> ParsedRows[ParsedT]:
-    """Parse each row, collecting refusals. Empties `raw_rows` as it goes, to bound memory."""
-    parsed_rows = ParsedRows[ParsedT](rows=[], errors=[])
-    raw_rows.reverse()
-    while raw_rows:
-        raw_row = raw_rows.pop()
-        try:
-            if raw_row.has_surplus_cells:
-                raise InvalidValueError(
-                    "This row has more cells than the header. "
-                    "Put quotation marks around a value that contains the separator."
-                )
-            parsed_rows.rows.append(parse_row(raw_row))
-        except InvalidValueError as error:
-            parsed_rows.errors.append(RowMessage(raw_row.row_number, str(error)))
-    return parsed_rows
 
 
 def check_required_columns(table: Table, fields: Sequence[ImportField]) -> None:

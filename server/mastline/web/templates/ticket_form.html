@@ -6,7 +6,7 @@
 {% block content %}
   <h1>Raise a ticket</h1>
   <section class="card row spread">
-    <div><h2>{{ site.code }}</h2><p class="caption">{{ site.name }}</p></div>
+    <div><h2>{{ site.code }}</h2>{% if site.name != site.code %}<p class="caption">{{ site.name }}</p>{% endif %}</div>
     <a class="button plain" href="/console/tickets/new">Change site</a>
   </section>
   <form class="stack" method="post" action="/console/tickets/new?siteId={{ site.id }}">

@@ -21,7 +21,7 @@
             <li>
               <a href="/console/tickets/new?siteId={{ site.id }}">
                 <span class="tile tone-info">{{ ui.icon('radio-tower') }}</span>
-                <div><strong>{{ site.code }}</strong><p class="caption">{{ site.name }}</p></div>
+                <div><strong>{{ site.code }}</strong>{% if site.name != site.code %}<p class="caption">{{ site.name }}</p>{% endif %}</div>
                 {{ ui.icon('chevron-right') }}
               </a>
             </li>
