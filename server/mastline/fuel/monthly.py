@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import UTC, date, timedelta
+from datetime import UTC, date
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -11,6 +11,7 @@ from sqlmodel import Session, col, func, or_, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from mastline.core.database import match_any
+from mastline.core.months import get_next_month
 from mastline.fuel.days import load_fuel_histories
 from mastline.fuel.rules.consumption import get_midnight
 from mastline.models.accounts import Region
@@ -32,7 +33,7 @@ class MonthlyFuel:
     approved_l: float
     measured_l: float | None
     consumed_l: float | None
-    lost_l: float
+    lost_l: float | None
     run_hours: float | None
     day_count: int
     estimated_day_count: int
@@ -50,7 +51,7 @@ def summarise_month(
 ) -> list[MonthlyFuel]:
     """Return the sites in code order, except those deleted before the month that holds `month`."""
     first_day = month.replace(day=1)
-    stop_day = (first_day + timedelta(days=31)).replace(day=1)
+    stop_day = get_next_month(month)
     start_at, end_at = get_midnight(first_day, UTC), get_midnight(stop_day, UTC)
     sites = session.exec(
         select(col(Site.id), col(Site.code), col(Site.name), col(Region.time_zone))
@@ -88,7 +89,7 @@ def summarise_month(
                     approved_l=totals.approved_l,
                     measured_l=_sum_known([figures.filled_l for figures in sensor_days]),
                     consumed_l=_sum_known([figures.litres for figures in days]),
-                    lost_l=_sum_known([figures.lost_l for figures in sensor_days]) or 0,
+                    lost_l=_sum_known([figures.lost_l for figures in sensor_days]),
                     run_hours=_sum_known([figures.run_hours for figures in sensor_days]),
                     day_count=len(days),
                     estimated_day_count=sum(figures.is_estimated for figures in days),

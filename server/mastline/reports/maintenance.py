@@ -16,7 +16,8 @@ HEADERS = (
     "Done on time",
     "Done late",
     "Missed",
-    "Still open",
+    "Overdue",
+    "Upcoming",
     "Cancelled",
     "On time (%)",
 )
@@ -37,7 +38,8 @@ def iterate_maintenance_rows(
             site.on_time_count,
             site.late_count,
             site.missed_count,
-            site.open_count,
+            site.overdue_count,
+            site.upcoming_count,
             site.cancelled_count,
             None if site.compliance_pct is None else round(site.compliance_pct, 1),
         )

@@ -7,11 +7,11 @@ from sqlmodel import Session, col, func, select
 
 from mastline.changes.access import select_accessible_site_ids
 from mastline.changes.actor import Actor
+from mastline.core.months import get_next_month
 from mastline.models.accounts import Region, User
 from mastline.models.sites import Site
 from mastline.models.tickets import Ticket
 from mastline.reports.csv_files import ReportRow
-from mastline.reports.months import get_next_month
 
 HEADERS = (
     "Ticket",

@@ -1,6 +1,5 @@
 """How much of a month's planned maintenance was done on time."""
 
-from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Any
@@ -12,6 +11,7 @@ from sqlmodel import Session, col
 
 from mastline.changes.access import select_accessible_site_ids
 from mastline.changes.actor import Actor
+from mastline.core.months import get_next_month
 from mastline.models.accounts import Region
 from mastline.models.sites import Site
 from mastline.models.tasks import ScheduledTask, TaskStatus, TaskType
@@ -28,12 +28,14 @@ class SiteCompliance:
     on_time_count: int = 0
     late_count: int = 0
     missed_count: int = 0
-    open_count: int = 0
+    overdue_count: int = 0
+    upcoming_count: int = 0
     cancelled_count: int = 0
 
     @property
     def due_count(self) -> int:
-        return self.on_time_count + self.late_count + self.missed_count + self.open_count
+        """Upcoming tasks can still be done on time, so they do not lower `compliance_pct`."""
+        return self.on_time_count + self.late_count + self.missed_count + self.overdue_count
 
     @property
     def compliance_pct(self) -> float | None:
@@ -44,7 +46,6 @@ def count_monthly_compliance(
     session: Session, actor: Actor, month: date, now: datetime
 ) -> list[SiteCompliance]:
     """Count the tasks due in the calendar month of `month`, by accessible site and task type."""
-    last_day = month.replace(day=monthrange(month.year, month.month)[1])
     statement: Select[*tuple[Any, ...]] = (
         select(
             col(Site.id),
@@ -61,7 +62,8 @@ def count_monthly_compliance(
         .join(Region, col(Region.id) == Site.region_id)
         .where(
             col(ScheduledTask.site_id).in_(select_accessible_site_ids(actor.id)),
-            col(ScheduledTask.due_on).between(month.replace(day=1), last_day),
+            col(ScheduledTask.due_on) >= month.replace(day=1),
+            col(ScheduledTask.due_on) < get_next_month(month),
         )
         .order_by(col(Site.code), col(Site.id), col(ScheduledTask.type))
     )
@@ -92,5 +94,7 @@ def _count_task(
             total.missed_count += 1
         case "cancelled":
             total.cancelled_count += 1
+        case "overdue":
+            total.overdue_count += 1
         case _:
-            total.open_count += 1
+            total.upcoming_count += 1

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, timedelta
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
@@ -6,12 +6,15 @@ from fastapi import Query, Request, Response
 
 from mastline.core.clock import get_now
 from mastline.core.database import DatabaseSession
+from mastline.core.months import list_months
 from mastline.models.accounts import Organisation
 from mastline.reports.csv_files import encode_csv
-from mastline.reports.months import list_months
 from mastline.reports.registry import REPORTS, ReportName
 from mastline.web.rendering import create_console_router, render_page
 from mastline.web.security import ConsoleSupervisor
+
+# Readings and fills can be dated before the organisation was created.
+MIN_LISTED_PERIOD = timedelta(days=365)
 
 router = create_console_router()
 
@@ -22,9 +25,9 @@ Month = Annotated[str, Query(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
 def show_reports(request: Request, actor: ConsoleSupervisor, session: DatabaseSession) -> Response:
     organisation = session.get_one(Organisation, actor.org_id)
     zone = ZoneInfo(organisation.time_zone)
-    months = list_months(
-        organisation.created_at.astimezone(zone).date(), get_now().astimezone(zone).date()
-    )
+    now = get_now()
+    earliest_at = min(organisation.created_at, now - MIN_LISTED_PERIOD)
+    months = list_months(earliest_at.astimezone(zone).date(), now.astimezone(zone).date())
     month_choices = [(f"{month:%Y-%m}", f"{month:%B %Y}") for month in reversed(months)]
     return render_page(request, "reports.html", {"month_choices": month_choices})
 

@@ -6,8 +6,8 @@ from uuid import uuid4
 import pytest
 import time_machine
 
+from mastline.core.months import list_months
 from mastline.models.tickets import Ticket
-from mastline.reports.months import list_months
 from mastline.reports.tickets import compare_with_due_time
 from tests.support.fuel import create_fill
 from tests.support.tasks import complete_task, create_task
@@ -51,6 +51,12 @@ def test_fuel_report_separates_recorded_from_approved_litres(
     assert (row["Fills"], row["Recorded (L)"], row["Approved (L)"]) == ("2", "500.0", "300.0")
 
 
+def test_fuel_report_leaves_the_loss_blank_without_sensor_data(site, download_report):
+    [row] = download_report("fuel")
+
+    assert row["Unexplained loss (L)"] == ""
+
+
 def test_ticket_belongs_to_the_month_of_its_local_due_time(admin, site, download_report):
     raise_critical_ticket(admin, site, "February", "2027-02-28T18:59:00Z")
     raise_critical_ticket(admin, site, "=March", "2027-02-28T19:00:00Z")
@@ -89,6 +95,22 @@ def test_maintenance_report_counts_on_time_and_missed_tasks(
     [row] = download_report("maintenance")
 
     assert (row["Due"], row["Missed"], row["On time (%)"]) == ("2", "1", "50.0")
+
+
+def test_upcoming_task_does_not_lower_compliance(admin, technician, site, download_report):
+    complete_task(technician, create_task(admin, site, dueOn="2027-03-20"))
+    create_task(admin, site, dueOn="2027-03-25")
+
+    [row] = download_report("maintenance")
+
+    assert (row["Upcoming"], row["On time (%)"]) == ("1", "100.0")
+
+
+def test_months_before_the_organisation_was_created_are_offered(http_client, supervisor):
+    browser = Browser(http_client)
+    browser.sign_in(supervisor)
+
+    assert "December 2026" in browser.get("/reports").text
 
 
 @pytest.mark.parametrize("name", ["fuel", "tickets", "maintenance"])

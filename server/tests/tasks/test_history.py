@@ -127,13 +127,14 @@ def test_compliance_counts_each_outcome_in_the_month(supervisor, technician, sit
         occurredAt="2027-02-10T23:00:00Z",
     )
     supervisor.apply("scheduledTask.cancel", create_task(supervisor, site, dueOn="2027-02-25"))
-    for due_on in ["2027-01-31", "2027-02-01", "2027-02-28", "2027-03-01"]:
+    for due_on in ["2027-01-31", "2027-02-01", "2027-02-19", "2027-02-28", "2027-03-01"]:
         create_task(supervisor, site, dueOn=due_on)
 
     [row] = count_february_compliance(db_session, supervisor)
 
-    assert (row.on_time_count, row.late_count, row.missed_count, row.open_count) == (1, 1, 1, 1)
-    assert (row.cancelled_count, row.due_count, row.compliance_pct) == (1, 4, 25)
+    assert (row.on_time_count, row.late_count, row.missed_count, row.overdue_count) == (1, 1, 1, 1)
+    assert (row.upcoming_count, row.cancelled_count) == (1, 1)
+    assert (row.due_count, row.compliance_pct) == (4, 25)
 
 
 def test_compliance_covers_only_accessible_sites(organisation, admin, supervisor, db_session):

@@ -12,7 +12,7 @@
       {% for name, title, icon_name, tone, text in [
         ('fuel', 'Fuel by site', 'fuel', 'major', 'Litres recorded, approved and measured by the tank sensor, beside what each site used and what is unexplained.'),
         ('tickets', 'Tickets against due times', 'clock', 'info', 'Every ticket due in the month: who held it, when it was resolved, and how many hours early or late.'),
-        ('maintenance', 'Maintenance compliance', 'clipboard-check', 'success', 'Maintenance and audits due at each site: done on time, done late, missed or still open.'),
+        ('maintenance', 'Maintenance compliance', 'clipboard-check', 'success', 'Maintenance and audits due at each site: done on time, done late, missed, overdue or upcoming.'),
       ] %}
         <section class="card stack report">
           <span class="tile tone-{{ tone }}">{{ ui.icon(icon_name) }}</span>
