@@ -29,7 +29,7 @@ test('fuel tab', async ({ openPhone }) => {
   await scrollToTop(page.getByText('Consumption, 30 days'));
   await captureScreen(phone, 'fuel-tab-loss');
   await page.getByRole('button', { name: 'All fills' }).click();
-  await getButton(page, 'Load older fills').waitFor({ state: 'hidden' });
+  await getButton(page, 'Show older fills').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'fuel-history');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
@@ -37,7 +37,7 @@ test('fuel tab', async ({ openPhone }) => {
   await openSite(page, 'TWR-0186', 'Fuel & Power');
   await scrollToTop(page.getByText('Consumption, 30 days'));
   await captureScreen(phone, 'fuel-tab-no-sensor');
-  await page.getByRole('button', { name: /^[\d,.]+ L unexplained/ }).click();
+  await page.getByRole('button', { name: /^[\d,.]+\sL unexplained/ }).click();
   await captureScreen(phone, 'fuel-audit-ledger');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();

@@ -16,17 +16,17 @@ const NOW_MS = Date.parse('2026-03-02T12:00:00');
 
 test.each([
   ['2026-03-02T12:00:30', 'just now'],
-  ['2026-03-02T11:25:00', '35 min ago'],
-  ['2026-03-02T11:00:10', '1 h ago'],
-  ['2026-02-27T12:00:00', '3 days ago'],
+  ['2026-03-02T11:25:00', '35\u00a0min ago'],
+  ['2026-03-02T11:00:10', '1\u00a0h ago'],
+  ['2026-02-27T12:00:00', '3\u00a0days ago'],
   ['2026-01-05T12:00:00', '5 Jan 2026'],
 ])('%s reads %j', (timestamp, expected) => {
   expect(formatRelativeTime(timestamp, NOW_MS)).toBe(expected);
 });
 
 test.each([
-  ['2026-03-02T11:25:00', '35 min overdue'],
-  ['2026-03-02T15:59:00', 'Due in 4 h'],
+  ['2026-03-02T11:25:00', '35\u00a0min overdue'],
+  ['2026-03-02T15:59:00', 'Due in 4\u00a0h'],
 ])('a due time of %s reads %j', (dueAt, expected) => {
   expect(formatDueTime(dueAt, NOW_MS)).toBe(expected);
 });
@@ -44,16 +44,19 @@ test.each([
 });
 
 test.each([
-  [420, '420 m'],
-  [999.6, '1 km'],
-  [1_840, '1.8 km'],
-  [343_556, '344 km'],
+  [420, '420\u00a0m'],
+  [999.6, '1\u00a0km'],
+  [1_840, '1.8\u00a0km'],
+  [343_556, '344\u00a0km'],
 ])('%d metres reads %j', (distanceM, expected) => {
   expect(formatDistance(distanceM)).toBe(expected);
 });
 
 test('litres are grouped and never negative zero', () => {
-  expect([formatLitres(1250), formatLitres(-0.2)]).toEqual(['1,250 L', '0 L']);
+  expect([formatLitres(1250), formatLitres(-0.2)]).toEqual([
+    '1,250\u00a0L',
+    '0\u00a0L',
+  ]);
 });
 
 test('only a count of one is singular', () => {

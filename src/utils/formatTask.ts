@@ -1,5 +1,5 @@
 import type { ChecklistItem } from '../types/tasks';
-import { formatCount, formatNumber } from './formatText';
+import { formatDayCount, formatQuantity } from './formatText';
 
 const MAX_FRACTION_DIGITS = 6;
 
@@ -8,14 +8,12 @@ export function formatRepeatDays(repeatDays: number): string {
   if (repeatDays === 0) {
     return 'Once';
   }
-  return repeatDays === 1
-    ? 'Every day'
-    : `Every ${formatCount(repeatDays, 'day')}`;
+  return repeatDays === 1 ? 'Every day' : `Every ${formatDayCount(repeatDays)}`;
 }
 
 /** "53.4 V". */
 export function formatItemValue(value: number, unit: string): string {
-  return `${formatNumber(value, MAX_FRACTION_DIGITS)} ${unit}`.trim();
+  return formatQuantity(value, unit, MAX_FRACTION_DIGITS).trim();
 }
 
 /** "40–60 V", "at least 40 V" or "at most 60 V"; null for an item without bounds. */

@@ -11,6 +11,20 @@ export function formatNumber(value: number, maximumFractionDigits = 0): string {
   return text === '-0' ? '0' : text;
 }
 
+/** "48.2 V", with a non-breaking space, so that a line never ends between the two. */
+export function formatQuantity(
+  value: number,
+  unit: string,
+  maximumFractionDigits = 0,
+): string {
+  return `${formatNumber(value, maximumFractionDigits)}\u00a0${unit}`;
+}
+
+/** "1 day", "3 days". */
+export function formatDayCount(dayCount: number): string {
+  return formatQuantity(dayCount, dayCount === 1 ? 'day' : 'days');
+}
+
 /** "1 site", "3 sites". */
 export function formatCount(
   count: number,
@@ -22,7 +36,7 @@ export function formatCount(
 
 /** "1,250 L". */
 export function formatLitres(litres: number, fractionDigits = 0): string {
-  return `${formatNumber(litres, fractionDigits)} L`;
+  return formatQuantity(litres, 'L', fractionDigits);
 }
 
 /** "35%". */
@@ -33,9 +47,9 @@ export function formatPercent(percent: number): string {
 /** "420 m", "1.8 km", "344 km". */
 export function formatDistance(distanceM: number): string {
   if (Math.round(distanceM) < 1000) {
-    return `${formatNumber(distanceM)} m`;
+    return formatQuantity(distanceM, 'm');
   }
-  return `${formatNumber(distanceM / 1000, distanceM < 100_000 ? 1 : 0)} km`;
+  return formatQuantity(distanceM / 1000, 'km', distanceM < 100_000 ? 1 : 0);
 }
 
 /** "48.85660, 2.35220". */

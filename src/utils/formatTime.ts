@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
-import { formatCount } from './formatText';
+import { formatDayCount, formatQuantity } from './formatText';
 
 const RELATIVE_DAY_NAMES: Record<number, string> = {
   [-1]: 'Yesterday',
@@ -15,12 +15,12 @@ const RELATIVE_DAY_NAMES: Record<number, string> = {
 export function formatDuration(durationMs: number): string {
   const minuteCount = Math.max(1, Math.round(durationMs / MINUTE_MS));
   if (minuteCount < 60) {
-    return `${minuteCount} min`;
+    return formatQuantity(minuteCount, 'min');
   }
   const hourCount = Math.round(durationMs / HOUR_MS);
   return hourCount < 48
-    ? `${hourCount} h`
-    : formatCount(Math.round(durationMs / DAY_MS), 'day');
+    ? formatQuantity(hourCount, 'h')
+    : formatDayCount(Math.round(durationMs / DAY_MS));
 }
 
 /** "just now", "35 min ago", "3 days ago", and the date after a week. */

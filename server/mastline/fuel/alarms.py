@@ -18,7 +18,7 @@ SENSOR_FAULT_CODE = "FUEL_SENSOR_FAULT"
 def raise_loss_alarm(context: WriteContext, site: Site, loss: FuelLoss, zone: tzinfo) -> None:
     """Raise at the time of detection: the loss itself may precede the alarm's latest clear."""
     local_time = loss.ended_at.astimezone(zone)
-    message = f"{loss.litres:,.0f} L unexplained on {local_time.day} {local_time:%b at %H:%M}"
+    message = f"{loss.litres:,.0f}\u00a0L unexplained on {local_time.day} {local_time:%b at %H:%M}"
     _apply_event(
         context, site, AlarmEvent(site=site, code=LOSS_CODE, severity="major", message=message)
     )

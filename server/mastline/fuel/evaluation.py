@@ -96,7 +96,7 @@ def _build_flagged_event(site: Site, fill: FuelFill) -> NotificationEvent:
     return NotificationEvent(
         kind="fill_flagged",
         title=f"Fuel fill to review at {site.code}",
-        body=f"A fill of {fill.litres:,.0f} L at {site.name} did not pass its checks.",
+        body=f"A fill of {fill.litres:,.0f}\u00a0L at {site.name} did not pass its checks.",
         site_id=site.id,
         target_entity="fuelFill",
         target_id=fill.id,

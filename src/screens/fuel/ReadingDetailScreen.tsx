@@ -50,7 +50,7 @@ function ReadingCard({ reading }: { reading: PowerReading }) {
       <Grid>
         {listMeasures(reading).map(({ label, value }) => (
           <LabeledValue key={label} label={label}>
-            <Text variant="section">{value}</Text>
+            <Text variant="cardTitle">{value}</Text>
           </LabeledValue>
         ))}
       </Grid>

@@ -19,6 +19,7 @@ import { REFUEL_SOON_DAYS, REFUEL_TARGET_PCT } from '../../rules/tank';
 import type { ScreenProps } from '../../types/routes';
 import {
   formatCount,
+  formatDayCount,
   formatLitres,
   formatPercent,
 } from '../../utils/formatText';
@@ -100,7 +101,7 @@ export function RefuelSoonScreen({ navigation }: ScreenProps<'RefuelSoon'>) {
             icon={Fuel}
             tone="success"
             title="No site needs fuel soon"
-            message={`A site appears here when its tank has ${REFUEL_SOON_DAYS} days of fuel or less. Sites without a known level or daily use are not included.`}
+            message={`A site appears here when its tank has ${formatDayCount(REFUEL_SOON_DAYS)} of fuel or less. Sites without a known level or daily use are not included.`}
           />
         }
       />

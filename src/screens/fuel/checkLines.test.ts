@@ -30,8 +30,9 @@ test('the level check shows the litres as points of the tank', () => {
   });
 
   expect(line).toMatchObject({
-    summary: 'Levels 20% → 50% match 300 L',
-    arithmetic: 'Rise 30 points; 300 L ÷ 1,000 L = 30 points, ± 10 allowed',
+    summary: 'Levels 20% → 50% match 300\u00a0L',
+    arithmetic:
+      'Rise 30\u00a0points; 300\u00a0L ÷ 1,000\u00a0L = 30\u00a0points, ±10 allowed',
   });
 });
 
@@ -46,9 +47,9 @@ test('the opening level check shows the expected burn', () => {
   });
 
   expect(line).toMatchObject({
-    summary: 'Level before 200 L, expected 557 L or more',
+    summary: 'Level before 200\u00a0L, expected 557\u00a0L or more',
     arithmetic:
-      '900 L after the previous fill − 100 h × 2.5 L/h = 650 L, less 93 L allowed',
+      '900\u00a0L after the previous fill − 100\u00a0h × 2.5\u00a0L/h = 650\u00a0L, less 93\u00a0L allowed',
   });
 });
 

@@ -3,6 +3,7 @@ import {
   formatDistance,
   formatLitres,
   formatNumber,
+  formatQuantity,
 } from '../../utils/formatText';
 import { describeFillFlag } from './flagMessages';
 import { formatBurnRate, formatHours, formatLevel } from './formatFigures';
@@ -42,7 +43,7 @@ const SKIP_REASONS: Record<NonNullable<FillCheck['skipReason']>, string> = {
 };
 
 function formatPoints(points: number): string {
-  return `${formatNumber(points, 1)} points`;
+  return formatQuantity(points, 'points', 1);
 }
 
 function describeEvaluatedCheck(check: FillCheck, fill: FuelFill): Wording {
@@ -64,7 +65,7 @@ function describeEvaluatedCheck(check: FillCheck, fill: FuelFill): Wording {
     case 'level_mismatch':
       return {
         summary: `Levels ${formatLevel(fill.levelBeforePct)} → ${formatLevel(fill.levelAfterPct)} ${hasPassed ? 'match' : 'do not match'} ${litres}`,
-        arithmetic: `Rise ${formatPoints(observed)}; ${litres} ÷ ${formatLitres(fill.tankCapacityL)} = ${formatPoints(expected)}, ± ${formatNumber(tolerance)} allowed`,
+        arithmetic: `Rise ${formatPoints(observed)}; ${litres} ÷ ${formatLitres(fill.tankCapacityL)} = ${formatPoints(expected)}, ±${formatNumber(tolerance)} allowed`,
       };
     case 'hour_meter_decreased':
       return {

@@ -9,26 +9,27 @@ import type { Tone } from '../../theme';
 import type { FuelLoss, PowerReading, ValidatedRecord } from '../../types/fuel';
 import { formatSiteLabel } from '../../utils/formatSite';
 import {
-  formatCount,
+  formatDayCount,
   formatLitres,
   formatNumber,
+  formatQuantity,
 } from '../../utils/formatText';
 import { formatTime } from '../../utils/formatTime';
 
 export function formatHours(hours: number): string {
-  return `${formatNumber(hours, 1)} h`;
+  return formatQuantity(hours, 'h', 1);
 }
 
 export function formatKwh(energyKwh: number): string {
-  return `${formatNumber(energyKwh, 1)} kWh`;
+  return formatQuantity(energyKwh, 'kWh', 1);
 }
 
 export function formatVolts(volts: number): string {
-  return `${formatNumber(volts, 1)} V`;
+  return formatQuantity(volts, 'V', 1);
 }
 
 export function formatBurnRate(burnRateLph: number): string {
-  return `${formatNumber(burnRateLph, 2)} L/h`;
+  return formatQuantity(burnRateLph, 'L/h', 2);
 }
 
 /** Keeps one decimal, so that a check's arithmetic adds up. */
@@ -38,7 +39,9 @@ export function formatLevel(levelPct: number): string {
 
 /** "10 days", or "<1 day". */
 export function formatDaysLeft(daysLeft: number): string {
-  return daysLeft < 1 ? '<1 day' : formatCount(Math.round(daysLeft), 'day');
+  return daysLeft < 1
+    ? `<${formatDayCount(1)}`
+    : formatDayCount(Math.round(daysLeft));
 }
 
 export function getTankTone(

@@ -53,9 +53,9 @@ test('without a burn rate the ledger ends with the litres that left the tank', (
 test.each([
   ['Baseline recorded', null],
   ['Not reconciled', buildLedger({ result: null, missingInput: 'no_tank' })],
-  ['300 L unexplained', buildLedger()],
+  ['300\u00a0L unexplained', buildLedger()],
   ['Fuel is accounted for', buildBalancedLedger(60)],
-  ['400 L more than expected', buildBalancedLedger(-400)],
+  ['400\u00a0L more than expected', buildBalancedLedger(-400)],
 ])('audit outcome: %s', (expected, ledger) => {
   expect(describeAuditOutcome(buildAudit(site, { ledger })).title).toBe(
     expected,

@@ -80,7 +80,7 @@ it('labels checklist answers with their items', async () => {
   );
 
   expect(fields).toEqual([
-    { label: 'Battery voltage', value: '75 V\nCharger fault' },
+    { label: 'Battery voltage', value: '75\u00a0V\nCharger fault' },
   ]);
 });
 

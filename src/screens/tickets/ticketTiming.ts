@@ -1,6 +1,7 @@
 import { isTicketOverdue } from '../../rules/tickets';
 import type { Ticket } from '../../types/records';
 import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
+import { formatQuantity } from '../../utils/formatText';
 import { formatDuration, formatRelativeTime } from '../../utils/formatTime';
 
 export interface TicketTiming {
@@ -22,7 +23,7 @@ export function formatTimeLeft(durationMs: number): string {
     minuteCount % 60 > 0 &&
     durationMs < PRECISE_DURATION_LIMIT_MS;
   return isPrecise
-    ? `${Math.floor(minuteCount / 60)} h ${minuteCount % 60} min`
+    ? `${formatQuantity(Math.floor(minuteCount / 60), 'h')} ${formatQuantity(minuteCount % 60, 'min')}`
     : formatDuration(durationMs);
 }
 

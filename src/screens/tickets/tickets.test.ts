@@ -119,12 +119,14 @@ describe('getTicketTiming', () => {
   it('reports how long a ticket is overdue', () => {
     expect(
       getTicketTiming(buildTicket({ siteId, dueAt }), NOW_MS),
-    ).toMatchObject({ value: '35 min overdue', isOverdue: true });
+    ).toMatchObject({ value: '35\u00a0min overdue', isOverdue: true });
   });
 
   it('reports the minutes of a deadline that is close', () => {
     const ticket = buildTicket({ siteId, dueAt: '2026-03-02T11:20:00Z' });
-    expect(getTicketTiming(ticket, NOW_MS).value).toBe('in 1 h 20 min');
+    expect(getTicketTiming(ticket, NOW_MS).value).toBe(
+      'in 1\u00a0h 20\u00a0min',
+    );
   });
 
   it('does not report a resolved ticket as overdue', () => {
@@ -135,7 +137,7 @@ describe('getTicketTiming', () => {
       resolvedAt: '2026-03-02T09:50:00Z',
     });
     expect(getTicketTiming(ticket, NOW_MS)).toMatchObject({
-      summary: 'resolved 10 min ago',
+      summary: 'resolved 10\u00a0min ago',
       isOverdue: false,
     });
   });

@@ -4,6 +4,7 @@ import { FormNumber } from '../../../components/form/FormFields';
 import { Button, Card, Notice, Text } from '../../../components/ui';
 import type { DraftForm } from '../../../hooks/useDraftForm';
 import { useRecord } from '../../../hooks/useRecords';
+import { formatBurnRate } from '../../fuel/formatFigures';
 import type { SiteFormInput, SiteFormOutput } from '../siteForm';
 
 interface SiteFuelCardProps {
@@ -18,9 +19,7 @@ export function SiteFuelCard({ form, siteId }: SiteFuelCardProps) {
     'siteConsumption',
     siteId,
   )?.suggestedBurnRateLph;
-  const suggestion = suggestedRate
-    ? Number(suggestedRate.toFixed(2)).toString()
-    : null;
+  const suggestion = suggestedRate ? Number(suggestedRate.toFixed(2)) : null;
 
   return (
     <Card>
@@ -39,17 +38,19 @@ export function SiteFuelCard({ form, siteId }: SiteFuelCardProps) {
         suffix="L/h"
         hint="What the generator uses in an hour of running."
       />
-      {suggestion !== null && suggestion !== burnRate && (
+      {suggestion !== null && String(suggestion) !== burnRate && (
         <Notice
           tone="info"
           icon={Lightbulb}
-          message={`This site's readings suggest ${suggestion} L/h.`}
+          message={`This site's readings suggest ${formatBurnRate(suggestion)}.`}
         >
           <Button
             variant="secondary"
-            label={`Use ${suggestion} L/h`}
+            label={`Use ${formatBurnRate(suggestion)}`}
             onPress={() =>
-              setValue('burnRateLph', suggestion, { shouldValidate: true })
+              setValue('burnRateLph', String(suggestion), {
+                shouldValidate: true,
+              })
             }
           />
         </Notice>

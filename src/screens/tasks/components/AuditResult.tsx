@@ -15,12 +15,9 @@ import {
 import { useRecord } from '../../../hooks/useRecords';
 import { formatTicketNumber } from '../../../rules/tickets';
 import type { AuditedAsset, SubmittedAudit } from '../../../types/tasks';
-import { formatNumber } from '../../../utils/formatText';
-import {
-  AUDIT_RESULTS,
-  formatDuplicateWarning,
-  formatNameplate,
-} from '../auditResults';
+import { formatNameplate } from '../../../utils/formatAsset';
+import { formatHours, formatLevel } from '../../fuel/formatFigures';
+import { AUDIT_RESULTS, formatDuplicateWarning } from '../auditResults';
 
 interface AuditProps {
   audit: SubmittedAudit;
@@ -37,13 +34,10 @@ export function AuditReadings({
   return (
     <Card>
       <Grid>
-        <LabeledValue
-          label="Tank level"
-          value={`${formatNumber(fuelLevelPct, 1)}%`}
-        />
+        <LabeledValue label="Tank level" value={formatLevel(fuelLevelPct)} />
         <LabeledValue
           label="Generator hour meter"
-          value={`${formatNumber(hourMeter, 1)} h`}
+          value={formatHours(hourMeter)}
         />
       </Grid>
     </Card>

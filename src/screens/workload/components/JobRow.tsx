@@ -8,7 +8,7 @@ import { countDaysBetween } from '../../../rules/calendar';
 import type { Job } from '../../../rules/workload';
 import type { ScheduledTask } from '../../../types/tasks';
 import { formatSiteCode } from '../../../utils/formatSite';
-import { formatCount } from '../../../utils/formatText';
+import { formatDayCount } from '../../../utils/formatText';
 import { formatDay } from '../../../utils/formatTime';
 import { TaskIcon } from '../../tasks/components/TaskBadges';
 import { TicketRow } from '../../tickets/components/TicketRow';
@@ -62,7 +62,7 @@ function TaskJobRow({
           <Text
             variant="label"
             color="critical"
-          >{`${formatCount(lateDayCount, 'day')} late`}</Text>
+          >{`${formatDayCount(lateDayCount)} late`}</Text>
         ) : (
           formatDay(task.dueOn, today)
         )}
