@@ -1,10 +1,26 @@
-import type { SiteConsumption } from '../types/fuel';
+import type { FuelFill, PowerReading, SiteConsumption } from '../types/fuel';
 import type { Site } from '../types/records';
 import { DAY_MS } from '../utils/durations';
+import { sortNewestFirst } from '../utils/sortNewestFirst';
+import { isNewer, isTrustedReading } from './latestValues';
 
 export const REFUEL_SOON_DAYS = 5;
 export const URGENT_REFUEL_DAYS = 2;
 export const REFUEL_TARGET_PCT = 95;
+const RESERVE_PCT = 5;
+
+type TankLevel = NonNullable<SiteConsumption['tankLevel']>;
+type Forecast = Pick<
+  SiteConsumption,
+  'tankLevel' | 'dailyMeanLitres' | 'daysToEmpty' | 'litresToBring'
+>;
+
+/** One site's records. Its fills and readings can be newer than `consumption`, as when offline. */
+export interface FuelRecords {
+  consumption: SiteConsumption | undefined;
+  fills: readonly FuelFill[];
+  readings: readonly PowerReading[];
+}
 
 export interface TankStatus {
   litres: number;
@@ -20,17 +36,63 @@ export function hasTank(site: Pick<Site, 'tankCapacityL'>): boolean {
   return site.tankCapacityL > 0;
 }
 
-/** The last known level, with the server's forecast advanced from that level's time to `nowMs`. */
+function findLatestRecordedLevel(
+  site: Site,
+  { fills, readings }: FuelRecords,
+): TankLevel | undefined {
+  const levels = [
+    ...fills
+      .filter(fill => fill.validation !== 'rejected')
+      .map(({ at, levelAfterPct }) => ({ at, levelPct: levelAfterPct })),
+    ...readings
+      .filter(isTrustedReading)
+      .flatMap(({ at, fuelLevelPct }) =>
+        fuelLevelPct === null ? [] : [{ at, levelPct: fuelLevelPct }],
+      ),
+  ];
+  const [latest] = sortNewestFirst(levels);
+  return (
+    latest && {
+      litres: (latest.levelPct * site.tankCapacityL) / 100,
+      at: latest.at,
+      source: 'recorded',
+    }
+  );
+}
+
+/** The server's forecast, or the same calculation for a level that it has not analysed yet. */
+function getForecast(site: Site, records: FuelRecords): Forecast | undefined {
+  const { consumption } = records;
+  const tankLevel = findLatestRecordedLevel(site, records);
+  if (!tankLevel || !isNewer(tankLevel, consumption?.tankLevel)) {
+    return consumption;
+  }
+  const dailyMeanLitres = consumption?.dailyMeanLitres ?? null;
+  const litresPerPoint = site.tankCapacityL / 100;
+  const usableLitres = tankLevel.litres - RESERVE_PCT * litresPerPoint;
+  const daysToReserve = dailyMeanLitres ? usableLitres / dailyMeanLitres : null;
+  return {
+    tankLevel,
+    dailyMeanLitres,
+    daysToEmpty: usableLitres <= 0 ? 0 : daysToReserve,
+    litresToBring: Math.max(
+      0,
+      REFUEL_TARGET_PCT * litresPerPoint - tankLevel.litres,
+    ),
+  };
+}
+
+/** The last known level, with its forecast advanced from that level's time to `nowMs`. */
 export function getTankStatus(
   site: Site,
-  consumption: SiteConsumption | undefined,
+  records: FuelRecords,
   nowMs: number,
 ): TankStatus | null {
-  if (!hasTank(site) || !consumption?.tankLevel) {
+  const forecast = getForecast(site, records);
+  if (!hasTank(site) || !forecast?.tankLevel) {
     return null;
   }
-  const { tankLevel, daysToEmpty, litresToBring, dailyMeanLitres } =
-    consumption;
+  const { tankLevel, daysToEmpty, litresToBring, dailyMeanLitres } = forecast;
   const ageDays = Math.max(0, nowMs - Date.parse(tankLevel.at)) / DAY_MS;
   const burnedLitres = Math.min(
     tankLevel.litres,

@@ -53,12 +53,19 @@ export const selectRefuelSoon = createSelector(
   [
     selectSites,
     (state: RootState) => selectTable(state, 'siteConsumption'),
+    createGroupedSelector('fuelFill', fill => fill.siteId),
+    createGroupedSelector('powerReading', reading => reading.siteId),
     selectNow,
   ],
-  (sites, consumptions, nowMs): readonly RefuelNeed[] =>
+  (sites, consumptions, fills, readings, nowMs): readonly RefuelNeed[] =>
     sites
       .flatMap(site => {
-        const tank = getTankStatus(site, consumptions.get(site.id), nowMs);
+        const records = {
+          consumption: consumptions.get(site.id),
+          fills: fills.get(site.id) ?? NO_RECORDS,
+          readings: readings.get(site.id) ?? NO_RECORDS,
+        };
+        const tank = getTankStatus(site, records, nowMs);
         return tank && needsRefuelSoon(tank) ? [{ site, tank }] : [];
       })
       .sort(

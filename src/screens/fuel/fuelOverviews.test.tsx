@@ -60,6 +60,35 @@ test('a fill that has left the replica opens from the online history', async () 
   expect(await screen.findByText('1,200 h')).toBeOnTheScreen();
 });
 
+test('Show older fills appends the page before the oldest fill shown', async () => {
+  const newerFill = buildFill(site, {
+    litres: 410,
+    at: '2025-11-01T10:00:00Z',
+  });
+  const olderFill = buildFill(site, {
+    litres: 520,
+    at: '2025-10-01T10:00:00Z',
+  });
+  const { app, user } = await renderApp({
+    records: { site: [site] },
+    route: FUEL_TAB,
+  });
+  app.api.addRoute(`GET /sites/${site.id}/fuel-fills`, ({ query }) => ({
+    body:
+      query.get('beforeId') === newerFill.id
+        ? { items: [olderFill], hasMore: false }
+        : { items: [newerFill], hasMore: true },
+  }));
+  await user.press(await findButton(/All fills/));
+  await findButton(/^410 L/);
+
+  await user.press(await findButton('Show older fills'));
+
+  expect(await findButton(/^520 L/)).toBeOnTheScreen();
+  expect(await findButton(/^410 L/)).toBeOnTheScreen();
+  expect(screen.queryByText('Show older fills')).toBeNull();
+});
+
 test('an audit with an undecided fill is marked provisional', async () => {
   const audit = buildAudit(site, {
     ledger: buildLedger({ isProvisional: true }),
@@ -90,6 +119,24 @@ test('Refuel soon lists only the sites with 5 days of fuel or less', async () =>
 
   expect(await screen.findByText('1 site · 870 L to bring')).toBeOnTheScreen();
   expect(screen.queryByText('TWR-0142')).toBeNull();
+});
+
+test('a site leaves Refuel soon with a fill that the server has not analysed', async () => {
+  const consumption = buildConsumption(site, {
+    tankLevel: { litres: 80, at: '2026-03-01T10:00:00Z', source: 'sensor' },
+    daysToEmpty: 1,
+  });
+
+  await renderApp({
+    records: {
+      site: [site],
+      siteConsumption: [consumption],
+      fuelFill: [buildFill(site, { validation: 'pending' })],
+    },
+    route: { name: 'RefuelSoon' },
+  });
+
+  expect(await screen.findByText('No site needs fuel soon')).toBeOnTheScreen();
 });
 
 test('the losses screen compares the recorded and measured litres of a technician', async () => {

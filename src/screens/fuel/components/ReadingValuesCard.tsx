@@ -2,11 +2,12 @@ import { useWatch, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { FormNumber } from '../../../components/form/FormFields';
 import { Card, Text } from '../../../components/ui';
-import { useRecord } from '../../../hooks/useRecords';
+import { useRecord, useRelatedRecords } from '../../../hooks/useRecords';
 import {
   MAX_PLAUSIBLE_BATTERY_V,
   type readingSchema,
 } from '../../../rules/fuelForms';
+import { getLatestValue } from '../../../rules/latestValues';
 import { hasTank } from '../../../rules/tank';
 import type { Site } from '../../../types/records';
 import { parseNumberOrNull } from '../parseNumberOrNull';
@@ -24,13 +25,16 @@ const REVIEW_ADVICE = 'Check it, or save the reading for review.';
 export function ReadingValuesCard({ control, site }: ReadingValuesCardProps) {
   const input = useWatch({ control });
   const consumption = useRecord('siteConsumption', site?.id);
+  const readings = useRelatedRecords('powerReading', 'siteId', site?.id);
   const { focusedField, getFieldProps } =
     useFocusedField<keyof ReadingFormInput>();
 
   function getCounterWarning(name: 'gridKwh' | 'dgRunHours') {
     const value = parseNumberOrNull(input[name] ?? '');
     // An asset's own counters are not on the phone.
-    const latest = input.assetId ? null : consumption?.[name];
+    const latest = input.assetId
+      ? null
+      : getLatestValue(name, consumption, readings);
     return focusedField !== name &&
       value !== null &&
       latest &&

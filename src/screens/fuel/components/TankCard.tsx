@@ -1,7 +1,6 @@
 import {
   Card,
   Column,
-  Grid,
   LabeledValue,
   Pill,
   ProgressBar,
@@ -9,6 +8,8 @@ import {
   Text,
 } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
+import { useRelatedRecords } from '../../../hooks/useRecords';
+import { getLatestValue } from '../../../rules/latestValues';
 import { hasTank, needsRefuelSoon, type TankStatus } from '../../../rules/tank';
 import type { SiteConsumption } from '../../../types/fuel';
 import type { Site } from '../../../types/records';
@@ -100,13 +101,15 @@ interface TankCardProps {
 
 /** The tank level and the latest power values, each with its age. */
 export function TankCard({ site, consumption }: TankCardProps) {
+  const readings = useRelatedRecords('powerReading', 'siteId', site.id);
   const nowMs = useNow();
   return (
     <Card>
       <TankLevel site={site} />
-      <Grid columns={3} minColumnWidth={72}>
+      {/* Not equal columns: a six-digit meter is wider than a third of a small phone. */}
+      <Row align="flex-start" justify="space-between" wrap>
         {POWER_VALUES.map(({ field, label, formatValue }) => {
-          const latest = consumption?.[field];
+          const latest = getLatestValue(field, consumption, readings);
           return latest ? (
             <LabeledValue
               key={field}
@@ -126,7 +129,7 @@ export function TankCard({ site, consumption }: TankCardProps) {
             />
           );
         })}
-      </Grid>
+      </Row>
     </Card>
   );
 }
