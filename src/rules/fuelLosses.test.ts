@@ -2,6 +2,7 @@ import { buildSite } from '../../test/factories';
 import {
   buildAudit,
   buildFill,
+  buildLedger,
   buildLoss,
   buildShortFill,
 } from '../../test/fuelFactories';
@@ -30,6 +31,34 @@ test('an audit finding is not added to the losses that it covers', () => {
   );
 
   expect(sites).toMatchObject([{ suddenLitres: 52, unexplainedLitres: 300 }]);
+});
+
+test('a later audit without a finding does not hide an earlier finding', () => {
+  const earlierAudit = buildAudit(site, { at: '2026-02-20T10:00:00Z' });
+  const laterAudit = buildAudit(site, {
+    ledger: buildLedger({ result: null }),
+  });
+
+  expect(
+    summariseLossesBySite([], [], [earlierAudit, laterAudit]),
+  ).toMatchObject([{ auditLitres: 300 }]);
+});
+
+test('a rejected fill is no loss of its site', () => {
+  const mistypedFill = buildShortFill(site, {
+    litres: 2000,
+    validation: 'rejected',
+  });
+
+  expect(summariseLossesBySite([], [mistypedFill], [])).toEqual([]);
+});
+
+test('a rejected short fill stays in its technician’s totals', () => {
+  const fill = buildShortFill(site, { validation: 'rejected' });
+
+  expect(summariseDeliveriesByTechnician([fill])).toMatchObject([
+    { shortFillCount: 1 },
+  ]);
 });
 
 test('a measured fill within tolerance is no loss', () => {

@@ -31,14 +31,8 @@ export function getShortfallLitres(fill: FuelFill): number {
   return fill.litres - (fill.measuredLitres ?? fill.litres);
 }
 
-export function findLatestAudit(
-  audits: readonly FuelAudit[],
-): FuelAudit | undefined {
-  return sortNewestFirst(audits)[0];
-}
-
-function getFindingLitres(audit: FuelAudit | undefined): number {
-  const result = audit?.ledger?.result;
+function getFindingLitres(audit: FuelAudit): number {
+  const result = audit.ledger?.result;
   return result?.isFinding ? result.unexplainedLitres : 0;
 }
 
@@ -50,7 +44,13 @@ export function summariseLossesBySite(
 ): SiteLosses[] {
   const getSiteId = (record: { siteId: string }) => record.siteId;
   const lossesBySite = groupBy(losses, getSiteId);
-  const shortFillsBySite = groupBy(fills.filter(isShortDelivery), getSiteId);
+  const shortFillsBySite = groupBy(
+    // As in an audit's ledger, a rejected fill's litres are not counted as delivered.
+    fills.filter(
+      fill => isShortDelivery(fill) && fill.validation !== 'rejected',
+    ),
+    getSiteId,
+  );
   const auditsBySite = groupBy(audits, getSiteId);
 
   function summariseSite(siteId: string): SiteLosses {
@@ -62,9 +62,7 @@ export function summariseLossesBySite(
       shortFillsBySite.get(siteId) ?? [],
       getShortfallLitres,
     );
-    const auditLitres = getFindingLitres(
-      findLatestAudit(auditsBySite.get(siteId) ?? []),
-    );
+    const auditLitres = sumBy(auditsBySite.get(siteId) ?? [], getFindingLitres);
     return {
       siteId,
       suddenLitres,

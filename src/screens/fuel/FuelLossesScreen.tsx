@@ -71,7 +71,8 @@ function SiteLossList() {
         hasLosses && (
           <Text variant="caption" align="center">
             An audit covers the same fuel as the sensor, so each site counts the
-            larger of its audit finding and its drops plus short fills.
+            larger of its audit findings and its drops plus short fills.
+            Rejected fills count only under By technician.
           </Text>
         )
       }

@@ -2,14 +2,15 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Notice } from '../../../components/ui';
 import { useRelatedRecords } from '../../../hooks/useRecords';
 import { useRecordSyncState } from '../../../hooks/useSyncStatus';
-import { findLatestAudit } from '../../../rules/fuelLosses';
+import { sortNewestFirst } from '../../../utils/sortNewestFirst';
 import { Reconciliation } from './Reconciliation';
 
 /** The fuel reconciliation of a submitted audit. Empty if the audit recorded no tank level. */
 export function AuditLedger({ taskId }: { taskId: string }) {
-  const audit = findLatestAudit(
+  // A second submission is reconciled against the first, so only the first covers the period.
+  const audit = sortNewestFirst(
     useRelatedRecords('fuelAudit', 'taskId', taskId),
-  );
+  ).at(-1);
   const syncState = useRecordSyncState(taskId);
   if (audit !== undefined) {
     return <Reconciliation audit={audit} />;

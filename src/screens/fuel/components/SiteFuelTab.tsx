@@ -12,8 +12,8 @@ import {
   Text,
 } from '../../../components/ui';
 import { useRecord, useRelatedRecords } from '../../../hooks/useRecords';
-import { findLatestAudit } from '../../../rules/fuelLosses';
 import { hasTank } from '../../../rules/tank';
+import type { FuelAudit } from '../../../types/fuel';
 import type { Site } from '../../../types/records';
 import { compareTimestamps } from '../../../utils/arrays';
 import { formatDate } from '../../../utils/formatTime';
@@ -96,27 +96,32 @@ function RecentReadings({ site }: SiteProps) {
   );
 }
 
-function LastAudit({ site }: SiteProps) {
+function AuditRow({ audit }: { audit: FuelAudit }) {
   const navigation = useNavigation();
-  const audit = findLatestAudit(
-    useRelatedRecords('fuelAudit', 'siteId', site.id),
-  );
-  if (audit === undefined) {
-    return null;
-  }
   const { title, tone } = describeAuditOutcome(audit);
   return (
+    <ListRow
+      leading={<IconTile icon={Scale} tone={tone} />}
+      title={title}
+      subtitle={`${formatDate(audit.at)}${audit.ledger?.isProvisional ? ' · provisional' : ''}`}
+      onPress={() =>
+        navigation.navigate('FuelAuditDetail', { auditId: audit.id })
+      }
+    />
+  );
+}
+
+function RecentAudits({ site }: SiteProps) {
+  const audits = sortNewestFirst(
+    useRelatedRecords('fuelAudit', 'siteId', site.id),
+  );
+  return audits.length === 0 ? null : (
     <>
-      <SectionHeader title="Last audit" />
+      <SectionHeader title="Recent audits" />
       <RowGroup>
-        <ListRow
-          leading={<IconTile icon={Scale} tone={tone} />}
-          title={title}
-          subtitle={`${formatDate(audit.at)}${audit.ledger?.isProvisional ? ' · provisional' : ''}`}
-          onPress={() =>
-            navigation.navigate('FuelAuditDetail', { auditId: audit.id })
-          }
-        />
+        {audits.slice(0, RECENT_RECORD_COUNT).map(audit => (
+          <AuditRow key={audit.id} audit={audit} />
+        ))}
       </RowGroup>
     </>
   );
@@ -132,7 +137,7 @@ export function SiteFuelTab({ site }: SiteProps) {
       )}
       <LossNotices site={site} />
       <MissingInputNotices site={site} consumption={consumption} />
-      <LastAudit site={site} />
+      <RecentAudits site={site} />
       <RecentFills site={site} />
       <RecentReadings site={site} />
     </Column>
