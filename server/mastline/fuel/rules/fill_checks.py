@@ -170,6 +170,8 @@ def _check_hour_meter_rate(claim: FillClaim, previous: FillClaim | None) -> Chec
     if previous is None:
         return _skip_check("hour_meter_exceeds_elapsed", "no_previous_fill")
     run_hours = claim.hour_meter - previous.hour_meter
+    if run_hours < 0:
+        return _skip_check("hour_meter_exceeds_elapsed", "hour_meter_unusable")
     elapsed_hours = (claim.at - previous.at) / timedelta(hours=1)
     return _build_result(
         "hour_meter_exceeds_elapsed",

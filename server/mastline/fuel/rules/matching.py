@@ -1,7 +1,7 @@
 """Matches recorded fills to the fills that the tank sensor measured."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
@@ -14,6 +14,7 @@ from mastline.fuel.rules.steps import (
     is_measurable,
     measure_rise,
 )
+from mastline.readings.rules import EPSILON
 
 MATCH_WINDOW_S = 2 * SECONDS_PER_HOUR
 DELIVERY_TOLERANCE_FRACTION = 0.03
@@ -60,7 +61,31 @@ def match_fills(
         noise_l = max(step.noise_l for step in steps)
         allowance_l = sum(step.allowance_l for step in steps)
         evidence.append(_build_evidence(fill, measured_l, noise_l, allowance_l, tank))
-    return evidence
+    return _share_tolerances(recorded_fills, evidence)
+
+
+def _share_tolerances(
+    recorded_fills: Sequence[RecordedFill], evidence: Sequence[SensorEvidence | None]
+) -> list[SensorEvidence | None]:
+    """Reduce each tolerance by the shortfalls that passed in the match window before the fill.
+
+    Otherwise a short delivery could be recorded as several fills, each within its tolerance.
+    """
+    passed_shortfalls: list[tuple[float, float]] = []
+    shared_evidence: list[SensorEvidence | None] = []
+    for fill, sensor in zip(recorded_fills, evidence, strict=True):
+        if sensor is None:
+            shared_evidence.append(None)
+            continue
+        used_l = sum(
+            litres for at_s, litres in passed_shortfalls if fill.at_s - at_s <= MATCH_WINDOW_S
+        )
+        tolerance_l = round(max(0.0, sensor.tolerance_l - used_l), 1)
+        shared_evidence.append(replace(sensor, tolerance_l=tolerance_l))
+        shortfall_l = fill.litres - sensor.measured_l
+        if not fill.is_rejected and 0 < shortfall_l <= tolerance_l + EPSILON:
+            passed_shortfalls.append((fill.at_s, shortfall_l))
+    return shared_evidence
 
 
 def _is_near(fill: RecordedFill, step: Step) -> bool:

@@ -96,6 +96,12 @@ def test_hour_meter_may_exceed_the_clock_by_one_hour(hour_meter, outcome):
     assert checks["hour_meter_exceeds_elapsed"].outcome == outcome
 
 
+def test_decreased_hour_meter_is_not_compared_with_the_clock():
+    checks = run_checks(replace(CLAIM, hour_meter=900), previous_fill=PREVIOUS)
+
+    assert checks["hour_meter_exceeds_elapsed"].skip_reason == "hour_meter_unusable"
+
+
 def test_opening_level_below_the_expected_burn_fails():
     claim = replace(CLAIM, level_before_pct=10)
 

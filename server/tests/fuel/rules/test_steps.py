@@ -147,6 +147,14 @@ def test_delivery_recorded_twice_is_measured_once():
     assert list_measured_litres(trace.analyse(fills)) == [300, 0]
 
 
+@pytest.mark.parametrize(("second_hour", "tolerance_l"), [(30.5, 5), (36, 25)])
+def test_fills_within_two_hours_share_one_tolerance(second_hour, tolerance_l):
+    trace = Trace(duty_cycle=0)
+    fills = [record_fill(trace, 30, litres=20), record_fill(trace, second_hour, litres=20)]
+
+    assert trace.analyse(fills).fill_evidence[1].tolerance_l == tolerance_l
+
+
 def test_rejected_fill_leaves_the_measured_litres_to_its_correction():
     trace = Trace().add_step(30, 300)
     fills = [record_fill(trace, 30, is_rejected=True), record_fill(trace, 31)]
