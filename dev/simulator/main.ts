@@ -3,12 +3,29 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { FLEET } from '../seed/fleet';
 import { loadSeedState, saveSimulatedUntil } from '../seed/seedState';
 import { IntegrationClient } from '../server/apiClient';
-import { getDevelopmentDatabaseUrl } from '../server/database';
-import { HISTORY_PERIOD_MS, computeFutureStates } from './model';
+import { getDevelopmentDatabaseUrl, queryDatabase } from '../server/database';
+import {
+  HISTORY_PERIOD_MS,
+  computeFutureStates,
+  type LoggedFill,
+} from './model';
 import { buildReadings, postReadings } from './readings';
 import { MINUTE_MS } from './time';
 
 const POLL_INTERVAL_MS = MINUTE_MS;
+
+function loadLoggedFills(
+  databaseUrl: string,
+  seededAt: number,
+): Promise<(LoggedFill & { siteCode: string })[]> {
+  return queryDatabase(
+    databaseUrl,
+    `SELECT site.code AS "siteCode", date_part('epoch', fill.at) * 1000 AS time, fill.litres
+     FROM fuel_fill AS fill JOIN site ON site.id = fill.site_id
+     WHERE fill.at > $1`,
+    [new Date(seededAt)],
+  );
+}
 
 async function postDueReadings(
   databaseUrl: string,
@@ -21,8 +38,14 @@ async function postDueReadings(
   const { seededAt, simulatedUntil, apiKey } = seedState;
   const now = Date.now();
   const startTime = Math.max(simulatedUntil, now - HISTORY_PERIOD_MS);
+  const loggedFills = await loadLoggedFills(databaseUrl, seededAt);
   const readings = FLEET.flatMap(site => {
-    const states = computeFutureStates(site, seededAt, now);
+    const states = computeFutureStates(
+      site,
+      seededAt,
+      now,
+      loggedFills.filter(({ siteCode }) => siteCode === site.code),
+    );
     return buildReadings(
       site,
       seededAt,

@@ -3,6 +3,7 @@ import {
   computeFutureStates,
   computeHistory,
   getInitialState,
+  type LoggedFill,
 } from './model';
 import { buildReadings } from './readings';
 import { DAY_MS } from './time';
@@ -23,8 +24,17 @@ function buildSite(overrides = {}) {
   };
 }
 
-function simulateFuture(site: ReturnType<typeof buildSite>, dayCount: number) {
-  return computeFutureStates(site, SEEDED_AT, SEEDED_AT + dayCount * DAY_MS);
+function simulateFuture(
+  site: ReturnType<typeof buildSite>,
+  dayCount: number,
+  loggedFills: LoggedFill[] = [],
+) {
+  return computeFutureStates(
+    site,
+    SEEDED_AT,
+    SEEDED_AT + dayCount * DAY_MS,
+    loggedFills,
+  );
 }
 
 test('the history ends at the given tank level', () => {
@@ -59,6 +69,22 @@ test('the future does not depend on when the simulator runs', () => {
 
   expect(simulateFuture(buildSite(), 3).slice(0, 96)).toEqual(firstDay);
 });
+
+test.each([
+  [300, 650],
+  [900, 1_000],
+])(
+  'a logged fill of %i L brings a 350 L level to %i L',
+  (litres, expectedL) => {
+    const site = buildSite({ dailyRunHours: 0 });
+
+    const states = simulateFuture(site, 1, [
+      { time: SEEDED_AT + STEP_MS, litres },
+    ]);
+
+    expect(states.at(-1)?.volumeL).toBe(expectedL);
+  },
+);
 
 test('a site with an outage that has no end reports nothing after seeding', () => {
   const site = buildSite({ outage: { startHoursAgo: 7 } });

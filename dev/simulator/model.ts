@@ -51,6 +51,12 @@ export interface Delivery {
   state: SiteState;
 }
 
+/** A fill that someone logged in the app after seeding. */
+export interface LoggedFill {
+  time: number;
+  litres: number;
+}
+
 export interface SiteHistory {
   /** Oldest first, as are `deliveries`. */
   states: SiteState[];
@@ -154,16 +160,25 @@ export function computeHistory(site: SiteModel, seededAt: number): SiteHistory {
   return { states: states.reverse(), deliveries: deliveries.reverse() };
 }
 
-/** Returns the states after the initial one, up to `endTime`. A tanker refills a nearly empty tank. */
+/**
+ * Returns the states after the initial one, up to `endTime`. Each of `loggedFills` is delivered in
+ * full, as far as the tank has room, and a tanker refills a nearly empty tank.
+ */
 export function computeFutureStates(
   site: SiteModel,
   seededAt: number,
   endTime: number,
+  loggedFills: LoggedFill[],
 ): SiteState[] {
   const states: SiteState[] = [];
   let state = getInitialState(site, seededAt);
   while (state.time + STEP_MS <= endTime) {
     state = applyStep(site, seededAt, state, 1);
+    for (const { time, litres } of loggedFills) {
+      if (time > state.time - STEP_MS && time <= state.time) {
+        state.volumeL = Math.min(site.tankCapacityL, state.volumeL + litres);
+      }
+    }
     if (state.volumeL < REORDER_FRACTION * site.tankCapacityL) {
       state.volumeL = FULL_FRACTION * site.tankCapacityL;
     }
