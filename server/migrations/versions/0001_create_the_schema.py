@@ -391,6 +391,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_asset_site_id"), "asset", ["site_id"], unique=False)
     op.create_table(
+        "deleted_ticket",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "ticket", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "creation_update",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_deleted_ticket_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deleted_ticket")),
+    )
+    op.create_table(
         "fuel_analysis",
         sa.Column("site_id", sa.Uuid(), nullable=False),
         sa.Column("tank_capacity_l", sa.Float(), nullable=False),
@@ -805,6 +820,8 @@ def upgrade() -> None:
         sa.Column("distance_m", sa.Float(), nullable=False),
         sa.Column("is_location_mocked", sa.Boolean(), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("predicted_successor_id", sa.Uuid(), nullable=True),
+        sa.Column("predicted_successor_due_on", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(["site_id"], ["site.id"], name=op.f("fk_task_submission_site_id")),
         sa.ForeignKeyConstraint(
             ["task_id"], ["scheduled_task.id"], name=op.f("fk_task_submission_task_id")
@@ -818,6 +835,12 @@ def upgrade() -> None:
             ["user_id"], ["user_account.id"], name=op.f("fk_task_submission_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_task_submission")),
+    )
+    op.create_index(
+        op.f("ix_task_submission_predicted_successor_id"),
+        "task_submission",
+        ["predicted_successor_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_task_submission_task_id"), "task_submission", ["task_id"], unique=False
