@@ -38,9 +38,7 @@ test('acceptance check 11: one critical and one minor alarm give health 72', asy
 
   await openSite(page, siteCode);
 
-  await expect(
-    page.getByText('−25 critical alarm · −3 minor alarm'),
-  ).toBeVisible();
+  await expect(page.getByText('−25 critical · −3 minor')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Health 72' })).toBeVisible();
 });
 

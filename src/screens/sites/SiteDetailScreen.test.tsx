@@ -28,9 +28,13 @@ test('explains the health score by its deductions', async () => {
     ],
   });
 
-  expect(
-    await screen.findByText('−25 critical alarm · −6 for 2 minor alarms'),
-  ).toBeVisible();
+  expect(await screen.findByText('−25 critical · −6 minor')).toBeVisible();
+});
+
+test("names the site's technician to a supervisor", async () => {
+  await renderSite();
+
+  expect(await screen.findByText('Technician: Musa Bello')).toBeVisible();
 });
 
 test('opens directions to the site', async () => {

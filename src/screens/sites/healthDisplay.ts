@@ -1,7 +1,6 @@
 import type { Health, HealthBand, HealthDeduction } from '../../rules/health';
 import type { Tone } from '../../theme';
 import type { Site } from '../../types/records';
-import { formatCount } from '../../utils/formatText';
 import { formatRelativeTime } from '../../utils/formatTime';
 
 export const HEALTH_TONES: Record<HealthBand, Tone> = {
@@ -16,26 +15,13 @@ export const HEALTH_TITLES: Record<HealthBand, string> = {
   poor: 'At risk',
 };
 
-function formatDeductionCause({ cause, count }: HealthDeduction): string {
-  if (cause === 'noData') {
-    return 'no recent data';
-  }
-  return count === 1
-    ? `${cause} alarm`
-    : `for ${formatCount(count, `${cause} alarm`)}`;
+function formatDeduction({ cause, points }: HealthDeduction): string {
+  return `−${points}\u00a0${cause === 'noData' ? 'no\u00a0data' : cause}`;
 }
 
-/** "−25 critical alarm · −6 for 2 minor alarms". */
+/** "−25 critical · −6 minor · −20 no data". A line never ends inside one deduction. */
 export function formatDeductions({ deductions }: Health): string {
-  if (deductions.length === 0) {
-    return 'No open alarms';
-  }
-  return deductions
-    .map(
-      deduction =>
-        `−${deduction.points}\u00a0${formatDeductionCause(deduction)}`,
-    )
-    .join(' · ');
+  return deductions.map(formatDeduction).join(' · ') || 'No open alarms';
 }
 
 export function formatLastData({ lastDataAt }: Site, nowMs: number): string {

@@ -1,18 +1,19 @@
 import Navigation from 'lucide-react-native/icons/navigation';
+import { StyleSheet } from 'react-native';
 import {
-  Button,
   Card,
   Column,
-  Divider,
   HealthRing,
-  LabeledValue,
+  IconButton,
   Row,
   Text,
 } from '../../../components/ui';
 import { useDirections } from '../../../components/useDirections';
 import { useNow } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
+import { useCurrentUser } from '../../../hooks/useSession';
 import type { SiteSummary } from '../../../redux/sites/selectors';
+import { spacing } from '../../../theme';
 import { formatCoordinates } from '../../../utils/formatText';
 import {
   formatDeductions,
@@ -24,45 +25,61 @@ import {
 export function SiteHealthCard({ summary }: { summary: SiteSummary }) {
   const { site, health, hasNoData } = summary;
   const nowMs = useNow();
+  const user = useCurrentUser();
   const technician = useRecord('user', site.technicianId);
   const openDirections = useDirections(site);
 
   return (
-    <Card gap="sm">
-      <Row gap="lg">
+    <Card>
+      <Row gap="md">
         <HealthRing
           size="large"
           score={health.score}
           tone={HEALTH_TONES[health.band]}
         />
         <Column gap="xxs" fill>
-          <Text variant="cardTitle">{HEALTH_TITLES[health.band]}</Text>
+          <Row gap="none">
+            <Column fill>
+              <Text variant="cardTitle">{HEALTH_TITLES[health.band]}</Text>
+            </Column>
+            <Column style={styles.directions}>
+              <IconButton
+                variant="plain"
+                color="primary"
+                icon={Navigation}
+                accessibilityLabel="Directions"
+                onPress={openDirections}
+              />
+            </Column>
+          </Row>
           <Text variant="label">{formatDeductions(health)}</Text>
-          <Text variant="label" color={hasNoData ? 'critical' : 'secondary'}>
-            {site.lastDataAt === null
-              ? 'No data received yet'
-              : `Last data ${formatLastData(site, nowMs)}`}
-          </Text>
-          <Text variant="label" selectable>
-            {formatCoordinates(site)}
-          </Text>
+          <Row wrap style={styles.facts}>
+            <Text variant="label" color={hasNoData ? 'critical' : 'secondary'}>
+              {site.lastDataAt === null
+                ? 'No data yet'
+                : `Last data ${formatLastData(site, nowMs)}`}
+            </Text>
+            <Text variant="label" selectable>
+              {formatCoordinates(site)}
+            </Text>
+          </Row>
+          {site.technicianId !== user.id && (
+            <Text variant="label" numberOfLines={1}>
+              {technician ? `Technician: ${technician.name}` : 'No technician'}
+            </Text>
+          )}
         </Column>
-      </Row>
-      <Divider />
-      <Row>
-        <Column fill>
-          <LabeledValue
-            label="Technician"
-            value={technician?.name ?? 'Not assigned'}
-          />
-        </Column>
-        <Button
-          variant="link"
-          icon={Navigation}
-          label="Directions"
-          onPress={openDirections}
-        />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends into the card's padding and over the next line.
+  directions: {
+    marginVertical: -spacing.md,
+    marginRight: -spacing.md,
+    zIndex: 1,
+  },
+  facts: { rowGap: spacing.xxs },
+});
