@@ -4,9 +4,13 @@ import { getUserMessage } from '../utils/errors';
 import { isDeepEqual } from '../utils/objects';
 import { useStableCallback } from './useStableCallback';
 
-export type ActionResult<T> =
-  | { isSuccess: true; data: T }
-  | { isSuccess: false; message: string; code: string | null };
+export interface ActionFailure {
+  isSuccess: false;
+  message: string;
+  code: string | null;
+}
+
+export type ActionResult<T> = { isSuccess: true; data: T } | ActionFailure;
 
 export interface AsyncAction<Args extends unknown[], T> {
   /** Never rejects. A call that repeats a running one's arguments shares its result. */

@@ -5,7 +5,7 @@ from ipaddress import ip_address
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, HttpUrl, StringConstraints, ValidationError
+from pydantic import Field, StringConstraints
 
 from mastline.core.schemas import ApiModel, WithoutNul
 from mastline.models.erp import ErpExportStatus, ErpExportTrigger
@@ -20,23 +20,8 @@ def is_loopback_host(host: str) -> bool:
         return False
 
 
-def validate_destination_url(value: str) -> str:
-    try:
-        url = HttpUrl(value)
-    except ValidationError:
-        raise ValueError("enter a full address, such as https://erp.example.com/mastline") from None
-    if url.scheme != "https" and not is_loopback_host(url.host or ""):
-        raise ValueError("the address must start with https://")
-    if url.username or url.password:
-        raise ValueError("the address must not contain a user name or password")
-    return str(url)
-
-
 DestinationUrl = Annotated[
-    str,
-    StringConstraints(strip_whitespace=True, max_length=MAX_URL_LENGTH),
-    WithoutNul,
-    AfterValidator(validate_destination_url),
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_URL_LENGTH), WithoutNul
 ]
 
 

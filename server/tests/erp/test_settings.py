@@ -33,6 +33,10 @@ def test_address_must_be_https_except_on_loopback(admin, url, expected_status_co
     assert save_settings(admin, url).status_code == expected_status_code
 
 
+def test_refused_address_has_its_own_error_code(admin):
+    assert save_settings(admin, "our erp").json()["code"] == "erp_url_invalid"
+
+
 def test_export_cannot_be_turned_on_without_an_address(admin):
     assert save_settings(admin, None, is_enabled=True).json()["code"] == "erp_url_required"
 

@@ -3,16 +3,17 @@ import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { FormEmail } from '../../components/form/FormEmail';
 import { FormText } from '../../components/form/FormFields';
 import { FormPage } from '../../components/form/FormPage';
+import { moveErrorToField } from '../../components/form/moveErrorToField';
 import { Button, Card, StackPage } from '../../components/ui';
 import { useApiAction } from '../../hooks/useApi';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useManagedRegionOptions } from '../../hooks/useManagedRegionOptions';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { InvitationRequest, IssuedCode } from '../../types/organisation';
 import type { ScreenProps } from '../../types/routes';
 import { IssuedCodeCard } from './components/IssuedCodeCard';
 import { MemberAccessFields } from './components/MemberAccessFields';
 import { invitationSchema, isAdminSelected } from './memberForm';
-import { useManagedRegionOptions } from './useRegions';
 
 interface Invitation {
   name: string;
@@ -54,6 +55,8 @@ function InvitationForm({ route, onInvited }: InvitationFormProps) {
       if (result.isSuccess) {
         await form.discard();
         onInvited({ ...values, issuedCode: result.data });
+      } else {
+        moveErrorToField(result, invite, form, { email_in_use: 'email' });
       }
       // The request went directly to the server, so there is no mutation to queue.
       return null;

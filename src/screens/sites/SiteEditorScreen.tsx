@@ -9,6 +9,7 @@ import { MissingRecordPage } from '../../components/MissingRecordPage';
 import { Card, useToast } from '../../components/ui';
 import { useAssigneeOptions } from '../../hooks/useAssigneeOptions';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useManagedRegionOptions } from '../../hooks/useManagedRegionOptions';
 import { useIsLoading, useRecord } from '../../hooks/useRecords';
 import { useSites } from '../../hooks/useSites';
 import { isSiteCodeTaken } from '../../rules/sites';
@@ -24,7 +25,6 @@ import {
   siteSchema,
   type SiteFormOutput,
 } from './siteForm';
-import { useManagedRegionOptions } from '../organisation/useRegions';
 
 type Props = ScreenProps<'SiteEditor'>;
 

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { z } from 'zod';
 import { FormPassword, FormText } from '../../../components/form/FormFields';
+import { moveErrorToField } from '../../../components/form/moveErrorToField';
 import { RequestErrorNotice } from '../../../components/RequestErrorNotice';
 import { Button, Card } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -29,14 +30,26 @@ interface CodeFormProps {
 export function CodeForm({ endpoint, codeLabel, submitLabel }: CodeFormProps) {
   const { api, startSession } = useRuntime();
   const passwordInput = useRef<TextInput>(null);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { code: '', password: '' },
   });
   const redeemCode = useAsyncAction(async (body: z.output<typeof schema>) =>
     startSession(await api.request(http => http.POST(endpoint, { body }))),
   );
-  const submit = () => handleSubmit(body => redeemCode.run(body))();
+  const { control } = form;
+
+  async function submitCode(body: z.output<typeof schema>): Promise<void> {
+    const result = await redeemCode.run(body);
+    if (!result.isSuccess) {
+      moveErrorToField(result, redeemCode, form, {
+        code_invalid: 'code',
+        code_used: 'code',
+        code_expired: 'code',
+      });
+    }
+  }
+  const submit = () => form.handleSubmit(submitCode)();
 
   return (
     <>

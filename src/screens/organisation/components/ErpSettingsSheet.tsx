@@ -3,14 +3,20 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormText } from '../../../components/form/FormFields';
 import { FormSwitch } from '../../../components/form/FormSwitch';
+import { moveErrorToField } from '../../../components/form/moveErrorToField';
 import { RequestFormSheet } from '../../../components/form/RequestFormSheet';
 import { useToast } from '../../../components/ui';
 import { useApiAction } from '../../../hooks/useApi';
 import type { ErpSettings } from '../../../types/organisation';
 
+const MAX_URL_LENGTH = 2000;
+
 // The server validates the address itself, and its refusal names the cause.
 const schema = z
-  .object({ erpExportEnabled: z.boolean(), url: z.string().trim() })
+  .object({
+    erpExportEnabled: z.boolean(),
+    url: z.string().trim().max(MAX_URL_LENGTH, 'This address is too long'),
+  })
   .refine(values => !values.erpExportEnabled || values.url !== '', {
     path: ['url'],
     message: 'Enter the address that receives the export',
@@ -42,10 +48,13 @@ export function ErpSettingsSheet({
   );
 
   async function saveSettings(values: ErpValues): Promise<void> {
-    if ((await saveRequest.run(values)).isSuccess) {
+    const result = await saveRequest.run(values);
+    if (result.isSuccess) {
       await onSaved();
       showToast('ERP settings saved');
       onClose();
+    } else {
+      moveErrorToField(result, saveRequest, form, { erp_url_invalid: 'url' });
     }
   }
 

@@ -4,9 +4,9 @@ import {
   FormMultiSelect,
 } from '../../../components/form/FormFields';
 import { FormSwitch } from '../../../components/form/FormSwitch';
+import { useManagedRegionOptions } from '../../../hooks/useManagedRegionOptions';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { ROLE_OPTIONS, type MemberValues } from '../memberForm';
-import { useManagedRegionOptions } from '../useRegions';
 
 /** The role and region fields of the enclosing `FormProvider`. */
 export function MemberAccessFields() {

@@ -15,7 +15,7 @@ import {
 import { getMemberStatus, getRoleLabel } from '../../../rules/team';
 import type { User } from '../../../types/records';
 import { formatNumber } from '../../../utils/formatText';
-import { useRegionNames } from '../useRegions';
+import { useRegionNames } from '../useRegionNames';
 import { MemberStatusPill } from './MemberStatusPill';
 
 function OpenWorkCounts({ userId }: { userId: string }) {

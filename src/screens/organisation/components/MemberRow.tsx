@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { Avatar, ListRow } from '../../../components/ui';
 import { getMemberStatus, getRoleLabel } from '../../../rules/team';
 import type { User } from '../../../types/records';
-import { useRegionNames } from '../useRegions';
+import { useRegionNames } from '../useRegionNames';
 import { MemberStatusPill } from './MemberStatusPill';
 
 export const MemberRow = memo(function MemberRowContent({

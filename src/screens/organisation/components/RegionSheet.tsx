@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormSheetSelect, FormText } from '../../../components/form/FormFields';
+import { moveErrorToField } from '../../../components/form/moveErrorToField';
 import { RequestFormSheet } from '../../../components/form/RequestFormSheet';
 import { Button, useConfirm, useToast } from '../../../components/ui';
 import { useApiAction } from '../../../hooks/useApi';
@@ -51,9 +52,14 @@ export function RegionSheet({ region, onClose }: RegionSheetProps) {
 
   async function saveRegion(values: RegionValues): Promise<void> {
     deleteRequest.clearError();
-    if ((await saveRequest.run(values)).isSuccess) {
+    const result = await saveRequest.run(values);
+    if (result.isSuccess) {
       showToast('Region saved');
       onClose();
+    } else {
+      moveErrorToField(result, saveRequest, form, {
+        region_name_in_use: 'name',
+      });
     }
   }
 

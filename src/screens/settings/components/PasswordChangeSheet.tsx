@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormPassword } from '../../../components/form/FormFields';
+import { moveErrorToField } from '../../../components/form/moveErrorToField';
 import { RequestFormSheet } from '../../../components/form/RequestFormSheet';
 import { useToast } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -33,6 +34,10 @@ export function PasswordChangeSheet({ onClose }: { onClose(): void }) {
     if (result.isSuccess) {
       showToast('Password changed');
       onClose();
+    } else {
+      moveErrorToField(result, changePassword, form, {
+        wrong_password: 'currentPassword',
+      });
     }
   }
 

@@ -12,12 +12,12 @@ import {
   type Option,
 } from '../../../components/ui';
 import type { ListFilter } from '../../../hooks/useListFilter';
+import { useManagedRegionOptions } from '../../../hooks/useManagedRegionOptions';
 import type { SiteSummary } from '../../../redux/sites/selectors';
 import type { HealthBand } from '../../../rules/health';
 import { formatCount, formatNumber } from '../../../utils/formatText';
 import type { SiteFilters, SiteOrder } from '../filters';
 import { HEALTH_TITLES } from '../healthDisplay';
-import { useManagedRegionOptions } from '../../organisation/useRegions';
 
 interface SiteListToolbarProps {
   list: ListFilter<SiteSummary, SiteFilters>;
