@@ -30,6 +30,7 @@ export const ORGANISATION: Organisation = {
   name: 'Harmattan Towers',
   timeZone: 'Africa/Lagos',
   erpExportEnabled: false,
+  hasApiKey: false,
 };
 
 export function buildRegion(overrides: Partial<Region> = {}): Region {

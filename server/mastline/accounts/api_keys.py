@@ -29,6 +29,7 @@ def create_api_key(context: WriteContext, name: str) -> tuple[ApiKey, str]:
         org_id=context.org_id, name=name, key_hash=hash_api_key(key), created_at=context.now
     )
     context.session.add(api_key)
+    context.record_change("organisation", context.org_id, context.org_id)
     return api_key, key
 
 
@@ -44,6 +45,7 @@ def revoke_api_key(context: WriteContext, api_key_id: UUID) -> None:
             "api_key_not_found", "This API key no longer exists", f"api_key_id={api_key_id}"
         )
     api_key.revoked_at = api_key.revoked_at or context.now
+    context.record_change("organisation", context.org_id, context.org_id)
 
 
 def authenticate_api_key(session: Session, key: str) -> UUID:

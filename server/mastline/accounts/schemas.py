@@ -60,6 +60,7 @@ class OrganisationRecord(Record):
     name: str
     time_zone: str
     erp_export_enabled: bool
+    has_api_key: bool
 
 
 class RegionRecord(Record):

@@ -20,6 +20,22 @@ def test_created_key_posts_alarms(http_client, api_key, site):
     assert post_alarm(http_client, api_key["key"], site).status_code == 200
 
 
+def test_organisation_record_reports_a_new_key(admin):
+    admin.pull()
+
+    admin.post("/api-keys", {"name": "Monitoring"})
+
+    assert admin.list_records("organisation")[0]["hasApiKey"] is True
+
+
+def test_organisation_record_ignores_a_revoked_key(admin, api_key):
+    admin.pull()
+
+    admin.request("DELETE", f"/api-keys/{api_key['id']}")
+
+    assert admin.list_records("organisation")[0]["hasApiKey"] is False
+
+
 def test_key_is_not_stored_in_plain_text(db_session, api_key):
     assert api_key["key"] not in db_session.exec(select(ApiKey)).one().model_dump_json()
 

@@ -39,13 +39,18 @@ export const selectSetupProgress = createSelector(
     selectSites,
     (state: RootState) => selectRecords(state, 'user'),
     selectActiveTemplates,
+    (state: RootState) => selectRecords(state, 'organisation'),
   ],
-  (sites, users, templates): Record<SetupStepName, boolean> => ({
+  (
+    sites,
+    users,
+    templates,
+    [organisation],
+  ): Record<SetupStepName, boolean> => ({
     site: sites.length > 0,
     technician: users.some(user => user.role === 'technician'),
     checklist: templates.length > 0,
-    // API keys are not in the replica, and a key alone does not prove that data arrives.
-    monitoring: sites.some(site => site.lastDataAt !== null),
+    monitoring: organisation?.hasApiKey ?? false,
   }),
   KEEP_LAST_RESULT,
 );

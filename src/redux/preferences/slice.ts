@@ -4,9 +4,15 @@ export interface Preferences {
   serverUrl: string | null;
   /** Prefills the sign-in form. */
   lastEmail: string;
+  /** The user who hid Home's remaining set-up steps on this phone. */
+  setupHiddenByUserId: string | null;
 }
 
-const initialState: Preferences = { serverUrl: null, lastEmail: '' };
+const initialState: Preferences = {
+  serverUrl: null,
+  lastEmail: '',
+  setupHiddenByUserId: null,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -3,6 +3,8 @@ import {
   buildSite,
   buildTicket,
   buildUser,
+  NOW_ISO,
+  ORGANISATION,
   SUPERVISOR,
   TECHNICIAN,
   TEST_PASSWORD,
@@ -44,6 +46,32 @@ it('offers "Connect monitoring" only to an administrator', async () => {
 
   expect(await screen.findByText('1 of 3 done')).toBeOnTheScreen();
   expect(screen.queryByText('Connect monitoring')).toBeNull();
+});
+
+describe('the remaining set-up steps', () => {
+  it('include "Connect monitoring" although a site has data', async () => {
+    await renderApp({ records: { site: [{ ...site, lastDataAt: NOW_ISO }] } });
+
+    expect(await findButton(/Connect monitoring/)).toBeOnTheScreen();
+  });
+
+  it('lose "Connect monitoring" once there is an API key', async () => {
+    const { app } = await renderApp({ records: { site: [site] } });
+
+    app.api.put('organisation', { ...ORGANISATION, hasApiKey: true });
+    await act(() => app.sync());
+
+    expect(await findButton(/Make a checklist/)).toBeOnTheScreen();
+    expect(screen.queryByText('Connect monitoring')).toBeNull();
+  });
+
+  it('can be hidden', async () => {
+    const { user } = await renderApp({ records: { site: [site] } });
+
+    await user.press(await findButton('Hide'));
+
+    expect(screen.queryByText('Finish setting up')).toBeNull();
+  });
 });
 
 it('tells a technician without sites that none is assigned', async () => {

@@ -29,10 +29,10 @@ function SupervisorHome({ hasSites }: { hasSites: boolean }) {
   return (
     <>
       <AlarmSummaryCard />
+      <RemainingSetupSteps />
       <TicketCountsCard />
       <WorkTiles />
       <PoorHealthSection />
-      <RemainingSetupSteps />
     </>
   );
 }

@@ -16,6 +16,7 @@ import {
 } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useCurrentUser } from '../../../hooks/useSession';
+import { useSetupVisibility } from '../../../hooks/useSetupVisibility';
 import {
   selectSetupProgress,
   type SetupStepName,
@@ -74,10 +75,6 @@ function useSetupSteps(): StepProgress[] {
   }));
 }
 
-function formatProgress(steps: StepProgress[]): string {
-  return `${steps.filter(step => step.isDone).length} of ${steps.length} done`;
-}
-
 function StepRows({ steps }: { steps: StepProgress[] }) {
   const navigation = useNavigation();
   return (
@@ -105,6 +102,7 @@ function StepRows({ steps }: { steps: StepProgress[] }) {
 /** Replaces the dashboard until there is a site. */
 export function SetupList() {
   const steps = useSetupSteps();
+  const doneCount = steps.filter(step => step.isDone).length;
   return (
     <>
       <Card variant="hero" gap="xs">
@@ -116,22 +114,29 @@ export function SetupList() {
           and health as they change.
         </Text>
       </Card>
-      <SectionHeader title="Get set up" detail={formatProgress(steps)} />
+      <SectionHeader
+        title="Get set up"
+        detail={`${doneCount} of ${steps.length} done`}
+      />
       <StepRows steps={steps} />
     </>
   );
 }
 
-/** Follows the dashboard until every step is done. */
+/** Stays on the dashboard until every step is done, or the user hides it. */
 export function RemainingSetupSteps() {
   const steps = useSetupSteps();
+  const { isHidden, hide } = useSetupVisibility();
   const remainingSteps = steps.filter(step => !step.isDone);
-  if (remainingSteps.length === 0) {
+  if (isHidden || remainingSteps.length === 0) {
     return null;
   }
   return (
     <>
-      <SectionHeader title="Finish setting up" detail={formatProgress(steps)} />
+      <SectionHeader
+        title="Finish setting up"
+        link={{ label: 'Hide', onPress: hide }}
+      />
       <StepRows steps={remainingSteps} />
     </>
   );
