@@ -1,3 +1,4 @@
+import type { AlarmKey } from '../types/alarms';
 import type { Alarm, Ticket } from '../types/records';
 import { compareTimestamps } from '../utils/arrays';
 import { compareSeverities } from './severity';
@@ -13,6 +14,24 @@ export function compareAlarms(left: Alarm, right: Alarm): number {
     compareSeverities(left.severity, right.severity) ||
     compareTimestamps(right.raisedAt, left.raisedAt)
   );
+}
+
+export function getAlarmKey({ siteId, code, assetId }: AlarmKey): AlarmKey {
+  return { siteId, code, assetId };
+}
+
+/** The open alarm with `key`, or else the one that was raised last. */
+export function findLatestAlarm(
+  alarms: readonly Alarm[],
+  key: AlarmKey,
+): Alarm | undefined {
+  const matches = alarms
+    .filter(
+      ({ siteId, code, assetId }) =>
+        siteId === key.siteId && code === key.code && assetId === key.assetId,
+    )
+    .sort((left, right) => compareTimestamps(right.raisedAt, left.raisedAt));
+  return matches.find(isAlarmOpen) ?? matches[0];
 }
 
 /** Tickets are deduplicated by site and alarm code, not by alarm id. */

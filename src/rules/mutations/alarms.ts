@@ -1,11 +1,15 @@
+import type { PayloadOf } from '../../types/mutations';
 import type { MutationDescription } from '../../types/outbox';
-import type { Alarm } from '../../types/records';
+import type { Alarm, RecordChange } from '../../types/records';
+import { findLatestAlarm, isAlarmOpen } from '../alarms';
+import { compareSeverities } from '../severity';
 import {
   describeSite,
-  insertRecord,
   patchRecord,
+  putRecord,
   type EntityMutationDefinitions,
   type RecordReader,
+  type ReducerContext,
 } from './definition';
 
 function describeAlarm(
@@ -19,23 +23,46 @@ function describeAlarm(
   };
 }
 
+function reduceAlarmCreate(
+  payload: PayloadOf<'alarm.create'>,
+  { records, at }: ReducerContext,
+): RecordChange[] {
+  if (
+    !records.get('site', payload.siteId) ||
+    records.get('alarm', payload.id)
+  ) {
+    return [];
+  }
+  const alarm: Alarm = {
+    ...payload,
+    assetId: payload.assetId ?? null,
+    message: payload.message ?? '',
+    source: 'manual',
+    occurrenceCount: 1,
+    raisedAt: at,
+    lastRaisedAt: at,
+    clearedAt: null,
+    acknowledgedBy: null,
+    acknowledgedAt: null,
+  };
+  const previous = findLatestAlarm(records.list('alarm'), alarm);
+  if (previous === undefined || !isAlarmOpen(previous)) {
+    return putRecord('alarm', alarm);
+  }
+  // The server counts the repeat: an increment here would not be idempotent.
+  return compareSeverities(alarm.severity, previous.severity) < 0
+    ? putRecord('alarm', {
+        ...previous,
+        severity: alarm.severity,
+        acknowledgedBy: null,
+        acknowledgedAt: null,
+      })
+    : [];
+}
+
 export const alarmMutations: EntityMutationDefinitions<'alarm'> = {
   'alarm.create': {
-    reduce: (payload, { records, at }) =>
-      records.get('site', payload.siteId)
-        ? insertRecord(records, 'alarm', {
-            ...payload,
-            assetId: payload.assetId ?? null,
-            message: payload.message ?? '',
-            source: 'manual',
-            occurrenceCount: 1,
-            raisedAt: at,
-            lastRaisedAt: at,
-            clearedAt: null,
-            acknowledgedBy: null,
-            acknowledgedAt: null,
-          })
-        : [],
+    reduce: reduceAlarmCreate,
     describe: (payload, records) => describeAlarm('Raise', payload, records),
     getDependencyIds: ({ siteId, assetId }) => [siteId, assetId],
   },

@@ -11,13 +11,12 @@ import { SEVERITY_OPTIONS } from '../../components/SeverityPill';
 import { Card, useToast } from '../../components/ui';
 import { useAssetOptions } from '../../hooks/useAssetOptions';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useRelatedRecords } from '../../hooks/useRecords';
-import { isAlarmOpen } from '../../rules/alarms';
 import {
   choiceField,
   nameField,
   optionalNameField,
 } from '../../rules/formFields';
+import type { AlarmKey } from '../../types/alarms';
 import type { MutationInput } from '../../types/mutations';
 import type { Severity } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
@@ -50,37 +49,32 @@ export function AlarmCreateScreen({
   });
   const { control } = form;
   const siteId = useWatch({ control, name: 'siteId' });
-  const siteAlarms = useRelatedRecords('alarm', 'siteId', siteId);
   const assetOptions = useAssetOptions(siteId);
 
   function raiseAlarm(): Promise<void> {
-    let alarmId = form.recordId;
+    const alarmId = form.recordId;
+    let alarmKey: AlarmKey | undefined;
 
     function buildMutation(
       values: z.output<typeof alarmSchema>,
     ): MutationInput {
-      const code = values.code || values.message;
-      // The chosen asset may belong to a site that was chosen earlier.
-      const assetId =
-        assetOptions.find(({ value }) => value === values.assetId)?.value ??
-        null;
-      // The server merges a repeat into the open alarm, so that is the one to show.
-      const repeatedAlarm = siteAlarms.find(
-        alarm =>
-          isAlarmOpen(alarm) &&
-          alarm.code === code &&
-          alarm.assetId === assetId,
-      );
-      alarmId = repeatedAlarm?.id ?? form.recordId;
+      alarmKey = {
+        siteId: values.siteId,
+        code: values.code || values.message,
+        // The chosen asset may belong to a site that was chosen earlier.
+        assetId:
+          assetOptions.find(({ value }) => value === values.assetId)?.value ??
+          null,
+      };
       return {
         type: 'alarm.create',
-        payload: { ...values, id: form.recordId, code, assetId },
+        payload: { ...values, ...alarmKey, id: alarmId },
       };
     }
 
     return form.submit(buildMutation, () => {
       showToast('Alarm raised');
-      navigation.replace('AlarmDetail', { alarmId });
+      navigation.replace('AlarmDetail', { alarmId, alarmKey });
     });
   }
 

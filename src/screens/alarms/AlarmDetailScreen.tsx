@@ -13,7 +13,11 @@ import {
 import { useRecord, useRelatedRecords } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useIsSupervisor } from '../../hooks/useSession';
-import { findOpenTicketForAlarm, isAlarmOpen } from '../../rules/alarms';
+import {
+  findLatestAlarm,
+  findOpenTicketForAlarm,
+  isAlarmOpen,
+} from '../../rules/alarms';
 import { formatTicketNumber } from '../../rules/tickets';
 import type { Alarm } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
@@ -27,8 +31,12 @@ import { useAlarmActions } from './useAlarmActions';
 type Props = ScreenProps<'AlarmDetail'>;
 
 export function AlarmDetailScreen({ route, navigation }: Props) {
-  const { alarmId, clearedAlarm } = route.params;
-  const alarm = useRecord('alarm', alarmId) ?? clearedAlarm;
+  const { alarmId, alarmKey, clearedAlarm } = route.params;
+  const siteAlarms = useRelatedRecords('alarm', 'siteId', alarmKey?.siteId);
+  const alarm =
+    useRecord('alarm', alarmId) ??
+    clearedAlarm ??
+    (alarmKey && findLatestAlarm(siteAlarms, alarmKey));
   return alarm ? (
     <AlarmPage alarm={alarm} navigation={navigation} />
   ) : (

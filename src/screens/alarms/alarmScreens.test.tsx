@@ -135,6 +135,22 @@ describe('manual alarm', () => {
 
     expect(await screen.findByText('Monitoring')).toBeVisible();
   });
+
+  test('follows the alarm that the server merged it into', async () => {
+    const alarmKey = { siteId: ikeja.id, code: alarm.code, assetId: null };
+    const manualAlarm = buildAlarm({ ...alarmKey, source: 'manual' });
+    const { app, user } = await renderApp({
+      route: { name: 'AlarmList', params: {} },
+      records: { site, alarm: [manualAlarm] },
+    });
+    await user.press(await screen.findByText('Mains power failed'));
+
+    app.api.remove('alarm', manualAlarm.id);
+    app.api.put('alarm', alarm);
+    await act(() => app.sync());
+
+    expect(await screen.findByText('Monitoring')).toBeVisible();
+  });
 });
 
 describe('alarm history', () => {

@@ -11,7 +11,7 @@ import {
 } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
-import { isAlarmOpen } from '../../../rules/alarms';
+import { getAlarmKey, isAlarmOpen } from '../../../rules/alarms';
 import { SEVERITY_LABELS } from '../../../rules/severity';
 import type { Alarm } from '../../../types/records';
 import { formatShortName } from '../../../utils/formatText';
@@ -45,6 +45,7 @@ export const AlarmRow = memo(function AlarmRowContent({
   function openAlarm(): void {
     navigation.navigate('AlarmDetail', {
       alarmId: id,
+      alarmKey: alarm.source === 'manual' ? getAlarmKey(alarm) : undefined,
       clearedAlarm: isOpen ? undefined : alarm,
     });
   }
