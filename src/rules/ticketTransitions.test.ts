@@ -49,3 +49,11 @@ test('a ticket with an update cannot be deleted', () => {
 
   expect(listTicketActions(facts)).not.toContain('delete');
 });
+
+test('a technician may edit a ticket that they raised', () => {
+  const ticket = buildTicket({ siteId: 'site', createdBy: TECHNICIAN.id });
+
+  const facts = getTicketFacts(ticket, [], 0, TECHNICIAN);
+
+  expect(listTicketActions(facts)).toEqual(['comment', 'edit']);
+});

@@ -171,7 +171,7 @@ export function listTicketActions(facts: TicketFacts): TicketAction[] {
     close: isSupervisor && (status === 'in_progress' || status === 'resolved'),
     reopen: isAllowed('reopen'),
     cancel: isAllowed('cancel'),
-    edit: isSupervisor,
+    edit: isSupervisor || facts.isCreator,
     delete:
       isSupervisor && facts.isCreator && status === 'open' && !facts.hasUpdates,
   };
