@@ -6,11 +6,7 @@ import { addDaysToDate, getDateInZone } from '../src/rules/calendar';
 import { HOUR_MS } from '../src/utils/durations';
 import { expect, test } from './support/fixtures';
 import { getTile } from './support/home';
-import {
-  TIME_ZONE,
-  type Account,
-  type Organisation,
-} from './support/organisation';
+import type { Account, Organisation } from './support/organisation';
 import type { Phone } from './support/phone';
 import type { TestServer } from './support/runEnvironment';
 import { addTicket, getVisibleText, startTicket } from './support/tickets';
@@ -94,6 +90,7 @@ test.describe('a tile opens a list of as many records as it counts', () => {
     server: TestServer,
   ): Promise<Account> {
     const { admin } = organisation;
+    const timeZone = await organisation.setMiddayTimeZone();
     const technician = await organisation.addTechnician();
     const site = await organisation.addSite({ technicianId: technician.id });
     await organisation.addSite({
@@ -152,7 +149,7 @@ test.describe('a tile opens a list of as many records as it counts', () => {
         },
       ],
     });
-    const today = getDateInZone(Date.now(), TIME_ZONE);
+    const today = getDateInZone(Date.now(), timeZone);
     for (const plan of [
       { ...assignment, dueOn: today },
       { ...assignment, dueOn: addDaysToDate(today, 3) },

@@ -94,6 +94,18 @@ export class Organisation {
     return site;
   }
 
+  /** Gives the region a zone where it is midday, so that its date cannot change during a test. */
+  async setMiddayTimeZone(): Promise<string> {
+    // An `Etc/GMT+N` zone is N hours behind UTC.
+    const lagHours = new Date().getUTCHours() - 12;
+    const timeZone = `Etc/GMT${lagHours < 0 ? '' : '+'}${lagHours}`;
+    await this.admin.api.request('PATCH', `/regions/${this.regionId}`, {
+      name: 'Main region',
+      timeZone,
+    });
+    return timeZone;
+  }
+
   getIntegration(): Promise<IntegrationClient> {
     this.integration ??= this.admin.api.createIntegrationClient();
     return this.integration;
