@@ -12,13 +12,14 @@ from mastline.changes.mutations import require_unused_id
 from mastline.core.errors import NotFoundError
 from mastline.models.alarms import Alarm, AlarmAlias
 from mastline.models.sites import Site
+from mastline.sites.field_reports import lock_site_for_report
 from mastline.sites.lookup import lock_site
 from mastline.sites.references import build_alarm_not_found_error, find_alarm, require_site_asset
 
 
 def create_manual_alarm(context: UserWriteContext, mutation: schemas.AlarmCreateMutation) -> None:
     payload = mutation.payload
-    site = lock_site(context, payload.site_id)
+    site = lock_site_for_report(context, payload.site_id)
     require_site_asset(context.session, site.id, payload.asset_id)
     require_unused_id(context.session, Alarm, payload.id)
     require_unused_id(context.session, AlarmAlias, payload.id)

@@ -12,13 +12,14 @@ from mastline.assets.history import (
 )
 from mastline.assets.schemas import AssetCreateMutation, AssetDeleteMutation, AssetUpdateMutation
 from mastline.assets.serials import find_duplicate_site_codes
-from mastline.changes.access import has_site_access
+from mastline.changes.access import has_recent_site_access, has_site_access
 from mastline.changes.actor import Actor
 from mastline.changes.context import UserWriteContext, WriteContext
 from mastline.changes.mutations import require_unused_id
 from mastline.core.errors import ConflictError, NotFoundError
 from mastline.models.assets import Asset, AssetStatus
 from mastline.models.sites import Site
+from mastline.sites.field_reports import lock_site_for_report
 from mastline.sites.lookup import get_readable_site, lock_site, lock_site_for_evidence, lock_sites
 
 
@@ -105,11 +106,30 @@ def get_readable_asset(session: Session, actor: Actor, asset_id: UUID) -> Asset:
         or asset.deleted_at is not None
         or not has_site_access(session, actor.id, asset.site_id)
     ):
-        raise NotFoundError(
-            "asset_not_found",
-            "This asset has been deleted or is not at one of your sites",
-            f"asset_id={asset_id} does not exist or is out of scope",
-        )
+        raise _build_asset_not_found_error(asset_id)
+    return asset
+
+
+def _build_asset_not_found_error(asset_id: UUID) -> NotFoundError:
+    return NotFoundError(
+        "asset_not_found",
+        "This asset has been deleted or is not at one of your sites",
+        f"asset_id={asset_id} does not exist or is out of scope",
+    )
+
+
+def _get_writable_asset(context: UserWriteContext, asset_id: UUID) -> Asset:
+    """A technician's status report is also accepted after a recent revocation."""
+    session, actor = context.session, context.actor
+    if actor.is_supervisor:
+        return get_readable_asset(session, actor, asset_id)
+    asset = session.get(Asset, asset_id)
+    if (
+        asset is None
+        or asset.deleted_at is not None
+        or not has_recent_site_access(session, actor.id, asset.site_id, context.now)
+    ):
+        raise _build_asset_not_found_error(asset_id)
     return asset
 
 
@@ -117,10 +137,11 @@ def _lock_asset(
     context: UserWriteContext, asset_id: UUID, destination_id: UUID | None = None
 ) -> tuple[Asset, Site, Site]:
     """Return the asset, its site and the destination, which by default is the same site."""
-    asset = get_readable_asset(context.session, context.actor, asset_id)
+    asset = _get_writable_asset(context, asset_id)
     site_id = asset.site_id
-    destination = get_readable_site(context.session, context.actor, destination_id or site_id)
-    sites = lock_sites(context.session, [site_id, destination.id])
+    if destination_id is not None:
+        get_readable_site(context.session, context.actor, destination_id)
+    sites = lock_sites(context.session, [site_id, destination_id or site_id])
     context.session.refresh(asset)
     if asset.site_id != site_id or asset.deleted_at is not None:
         raise ConflictError(
@@ -129,7 +150,7 @@ def _lock_asset(
             f"asset_id={asset_id} left site_id={site_id} during the request",
         )
     # Both sites are already locked, in id order; this call refuses an archived destination.
-    return asset, sites[site_id], lock_site(context, destination.id)
+    return asset, sites[site_id], lock_site_for_report(context, destination_id or site_id)
 
 
 def _record_move(

@@ -29,6 +29,7 @@ from mastline.imports.reading.rows import RowMessage
 from mastline.imports.reading.site_rows import SiteRow
 from mastline.imports.schemas import ImportedRow, SiteImportOptions
 from mastline.models.sites import Site, build_code_key
+from mastline.sites.renaming import LABEL_FIELDS, resend_labelled_records
 from mastline.sites.rules import validate_site_position
 from mastline.sites.schemas import SiteCreatePayload, SiteUpdatePayload
 
@@ -193,3 +194,5 @@ class SiteImport:
             self.context.record_change("site", site.id, site.id)
             if not ACCESS_FIELDS.isdisjoint(changed_values):
                 self.context.invalidate_site_access(site.id)
+        renamed_ids = [site.id for site, values in changes if not LABEL_FIELDS.isdisjoint(values)]
+        resend_labelled_records(self.context, renamed_ids)

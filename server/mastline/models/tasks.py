@@ -125,6 +125,9 @@ class TaskSubmission(Table, table=True):
     distance_m: float
     is_location_mocked: bool
     received_at: datetime
+    # The next occurrence as the sender's device derived it, perhaps from an outdated plan.
+    predicted_successor_id: UUID | None = Field(default=None, index=True)
+    predicted_successor_due_on: date | None = None
 
     def copy_start(self, start: TaskStart) -> None:
         self.started_at = start.at

@@ -1,11 +1,11 @@
 from datetime import datetime
-from typing import Literal
+from typing import Any, Literal
 from uuid import UUID, uuid4
 
 from sqlalchemy import Index, String, text
 from sqlmodel import Field
 
-from mastline.models.base import Severity, Table, uuid_list_field
+from mastline.models.base import Severity, Table, json_field, uuid_list_field
 
 TicketStatus = Literal["open", "assigned", "in_progress", "resolved", "closed", "cancelled"]
 TicketSource = Literal["auto", "web", "mobile"]
@@ -63,6 +63,17 @@ class Ticket(Table, table=True):
     # Set while the status is `closed` or `cancelled`; null means that the ticket is open.
     closed_at: datetime | None = None
     overdue_notified_at: datetime | None = None
+
+
+class DeletedTicket(Table, table=True):
+    """A deleted ticket's rows, kept in case someone has added to it offline."""
+
+    __tablename__ = "deleted_ticket"
+
+    id: UUID = Field(primary_key=True)
+    site_id: UUID = Field(foreign_key="site.id")
+    ticket: dict[str, Any] = json_field()
+    creation_update: dict[str, Any] = json_field()
 
 
 class TicketCounter(Table, table=True):

@@ -2,23 +2,33 @@
 
 from uuid import UUID
 
-from sqlmodel import Session
+from sqlmodel import Session, select
 
 from mastline.core.errors import NotFoundError
 from mastline.models.alarms import Alarm, AlarmAlias
-from mastline.models.assets import Asset
+from mastline.models.assets import Asset, AssetEvent
 
 
 def require_site_asset(session: Session, site_id: UUID, asset_id: UUID | None) -> None:
+    """Also admit an asset that has moved away, because an offline device still shows it there."""
     if asset_id is None:
         return
     asset = session.get(Asset, asset_id)
-    if asset is None or asset.site_id != site_id:
+    if asset is None or (
+        asset.site_id != site_id and not _was_moved_from_site(session, asset_id, site_id)
+    ):
         raise NotFoundError(
             "asset_not_found",
             "Choose an asset at this site",
             f"asset_id={asset_id} does not belong to site_id={site_id}",
         )
+
+
+def _was_moved_from_site(session: Session, asset_id: UUID, site_id: UUID) -> bool:
+    statement = select(AssetEvent.id).where(
+        AssetEvent.asset_id == asset_id, AssetEvent.from_site_id == site_id
+    )
+    return session.exec(statement).first() is not None
 
 
 def find_alarm(session: Session, alarm_id: UUID) -> Alarm | None:

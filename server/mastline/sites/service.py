@@ -8,6 +8,7 @@ from mastline.core.errors import ConflictError
 from mastline.models.accounts import Organisation, User
 from mastline.models.sites import Site, build_code_key
 from mastline.sites.lookup import lock_site
+from mastline.sites.renaming import LABEL_FIELDS, resend_labelled_records
 from mastline.sites.rules import validate_site_position
 from mastline.sites.schemas import SiteCreateMutation, SiteUpdateMutation
 
@@ -34,6 +35,8 @@ def update_site(context: UserWriteContext, mutation: SiteUpdateMutation) -> None
         get_managed_region(context, mutation.payload.region_id)
     if mutation.payload.technician_id is not None:
         get_assignable_technician(context, mutation.payload.technician_id)
+    if not LABEL_FIELDS.isdisjoint(changed_fields):
+        resend_labelled_records(context, [site.id])
     site.sqlmodel_update(changed_fields)
     _save_site(context, site)
 

@@ -15,6 +15,7 @@ from mastline.tasks.schemas import AuditInput, SubmittedAudit
 from mastline.tickets.creation import NewTicket, create_tickets
 
 MAX_LISTED_ASSET_COUNT = 15
+TANK_FIELDS = ("fuel_level_pct", "hour_meter")
 
 
 def validate_audit(task: ScheduledTask, site: Site, audit: AuditInput | None) -> None:
@@ -25,6 +26,9 @@ def validate_audit(task: ScheduledTask, site: Site, audit: AuditInput | None) ->
         return
     if audit is None:
         raise InvalidInputError("audit_required", "Check the site's assets", detail)
+    # The tank may have been added while the auditor was offline, and their form had no such fields.
+    if all(name in audit.model_fields_set and getattr(audit, name) is None for name in TANK_FIELDS):
+        return
     if site.tank_capacity_l > 0 and audit.fuel_level_pct is None:
         raise InvalidInputError("fuel_level_required", "Enter the tank level", detail)
     if site.tank_capacity_l > 0 and audit.hour_meter is None:

@@ -8,6 +8,7 @@ from mastline.core.errors import ForbiddenError, NotFoundError
 from mastline.models.sites import Site
 from mastline.models.tasks import ScheduledTask
 from mastline.sites.lookup import lock_site, lock_sites
+from mastline.tasks.predictions import adopt_predicted_task
 
 
 def lock_task_for_planning(context: UserWriteContext, task_id: UUID) -> tuple[ScheduledTask, Site]:
@@ -25,6 +26,7 @@ def lock_task_for_field_work(
 ) -> tuple[ScheduledTask, Site]:
     """Also admit a former assignee, an archived site and recently revoked access."""
     actor = context.actor
+    adopt_predicted_task(context, task_id)
     task = context.session.get(ScheduledTask, task_id)
     if task is None or not has_recent_site_access(
         context.session, actor.id, task.site_id, context.now

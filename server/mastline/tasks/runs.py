@@ -78,6 +78,8 @@ def submit_task(context: UserWriteContext, mutation: TaskSubmitMutation) -> None
         distance_m=compute_distance_m(site.lat, site.lng, location.lat, location.lng),
         is_location_mocked=location.is_mocked,
         received_at=context.now,
+        predicted_successor_id=payload.successor.id if payload.successor else None,
+        predicted_successor_due_on=payload.successor.due_on if payload.successor else None,
     )
     if start is not None:
         submission.copy_start(start)
@@ -96,6 +98,9 @@ def submit_task(context: UserWriteContext, mutation: TaskSubmitMutation) -> None
 
     if task.status not in ("done", "cancelled"):
         _complete_task(context, task, site, start, submission)
+    if task.successor_id is not None and context.actor.id in task.former_assignee_ids:
+        # Their phone, still offline, showed the next occurrence as theirs too.
+        session.get_one(ScheduledTask, task.successor_id).add_former_assignee(context.actor.id)
     context.record_change("taskSubmission", submission.id, site.id)
     context.record_change("scheduledTask", task.id, site.id)
 
@@ -127,10 +132,6 @@ def _complete_task(
     task.answers = {item_id: answer["value"] for item_id, answer in submission.answers.items()}
     task.photo_ids = submission.photo_ids
     create_successors(context, [task], {site.id: site})
-    if task.successor_id is not None and context.actor.id in task.former_assignee_ids:
-        # Their phone, still offline, showed the next occurrence as theirs too.
-        successor = context.session.get_one(ScheduledTask, task.successor_id)
-        successor.add_former_assignee(context.actor.id)
 
 
 def _validate_answers(

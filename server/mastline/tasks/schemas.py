@@ -114,7 +114,10 @@ def require_unique_asset_ids(checks: list[AssetCheck]) -> list[AssetCheck]:
 
 
 class AuditInput(ApiModel):
-    """`fuelLevelPct` and `hourMeter` are required at a site with a tank."""
+    """`fuelLevelPct` and `hourMeter` are required at a site with a tank.
+
+    A device that knows of no tank there sends null for both.
+    """
 
     fuel_level_pct: LevelPct | None = None
     hour_meter: HourMeter | None = None
@@ -125,9 +128,16 @@ class AuditInput(ApiModel):
     ]
 
 
+class PredictedOccurrence(ApiModel):
+    id: UUID
+    due_on: CalendarDate
+
+
 class TaskSubmitPayload(TargetPayload):
     answers: Annotated[dict[Code, ChecklistAnswerInput], Field(max_length=MAX_ITEM_COUNT)]
     audit: AuditInput | None = None
+    # The next occurrence that the device shows, and may do before it learns the server's.
+    successor: PredictedOccurrence | None = None
 
 
 class TaskCreateMutation(Mutation):

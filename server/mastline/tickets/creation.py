@@ -10,6 +10,7 @@ from sqlalchemy import text
 from sqlmodel import select
 
 from mastline.accounts.lookup import get_assignable_technician
+from mastline.changes.access import has_site_access
 from mastline.changes.context import UserWriteContext, WriteContext
 from mastline.changes.mutations import require_unused_id
 from mastline.core.database import match_any
@@ -18,11 +19,12 @@ from mastline.models.base import Severity
 from mastline.models.sites import Site
 from mastline.models.tickets import Ticket, TicketSource, TicketUpdate
 from mastline.notifications.service import notify_users
-from mastline.sites.lookup import lock_site
+from mastline.sites.field_reports import lock_site_for_report
 from mastline.sites.references import get_site_alarm, require_site_asset
 from mastline.tickets.notifications import build_ticket_event
 from mastline.tickets.rules import compute_due_at
 from mastline.tickets.schemas import TicketCreatePayload
+from mastline.tickets.timeline import add_server_status_change, load_timelines
 
 # Each row's `number` arrives as its 1-based position in the batch.
 INSERT_TICKETS = text("""
@@ -107,7 +109,7 @@ def create_user_ticket(
     created_at: datetime | None = None,
 ) -> Ticket:
     session = context.session
-    site = lock_site(context, payload.site_id)
+    site = lock_site_for_report(context, payload.site_id)
     require_site_asset(session, site.id, payload.asset_id)
     alarm = get_site_alarm(session, site.id, payload.alarm_id) if payload.alarm_id else None
     if payload.assignee_id is not None:
@@ -133,7 +135,14 @@ def create_user_ticket(
         created_at=created_at,
     )
     create_tickets(context, [ticket])
-    return session.get_one(Ticket, ticket.id)
+    created_ticket = session.get_one(Ticket, ticket.id)
+    if payload.assignee_id is not None and not has_site_access(session, context.actor.id, site.id):
+        # Holding the ticket would give a reassigned technician their access back.
+        timeline = load_timelines(session, [ticket.id])[ticket.id]
+        add_server_status_change(
+            context, created_ticket, timeline, kind="unassigned", status_to="open"
+        )
+    return created_ticket
 
 
 def _announce_assignments(context: WriteContext, ticket_ids: list[UUID]) -> None:

@@ -10,6 +10,7 @@ from mastline.photos.service import exclude_foreign_photo_ids, load_owner_photos
 from mastline.sites.references import require_site_asset
 from mastline.tickets import schemas
 from mastline.tickets.creation import create_user_ticket
+from mastline.tickets.deletion import remove_ticket, restore_deleted_ticket
 from mastline.tickets.lookup import lock_ticket
 from mastline.tickets.rules import FINAL_STATUS_MESSAGES, compute_due_at
 from mastline.tickets.timeline import add_update
@@ -44,7 +45,7 @@ def edit_ticket(context: UserWriteContext, mutation: schemas.TicketUpdateMutatio
 def delete_ticket(context: UserWriteContext, mutation: schemas.TicketDeleteMutation) -> None:
     context.actor.require_supervisor()
     session = context.session
-    ticket, site = lock_ticket(context, mutation.payload.id)
+    ticket, _ = lock_ticket(context, mutation.payload.id)
     if ticket.created_by != context.actor.id:
         raise ForbiddenError(
             "not_author",
@@ -59,15 +60,12 @@ def delete_ticket(context: UserWriteContext, mutation: schemas.TicketDeleteMutat
             "Only an open ticket with no updates can be deleted",
             f"ticket_id={ticket.id} has status={ticket.status!r} and {len(updates)} updates",
         )
-    session.delete(updates[0])
-    session.flush()
-    session.delete(ticket)
-    context.record_removal("ticketUpdate", ticket.id, site.id)
-    context.record_removal("ticket", ticket.id, site.id)
+    remove_ticket(context, ticket, updates[0])
 
 
 def add_comment(context: UserWriteContext, mutation: schemas.TicketCommentMutation) -> None:
     payload = mutation.payload
+    restore_deleted_ticket(context, payload.id)
     ticket, site = lock_ticket(context, payload.id, is_evidence=True)
     location = mutation.require_location()
     photo_ids = exclude_foreign_photo_ids(context.session, "ticket", ticket.id, payload.photo_ids)

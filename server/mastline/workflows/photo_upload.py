@@ -16,6 +16,8 @@ from mastline.models.tickets import Ticket
 from mastline.photos.images import detect_media_type
 from mastline.photos.schemas import PhotoUploadForm
 from mastline.sites.lookup import lock_sites
+from mastline.tasks.predictions import adopt_predicted_task
+from mastline.tickets.deletion import restore_deleted_ticket
 
 OWNER_TABLES: dict[PhotoOwnerType, type[Ticket | ScheduledTask | FuelFill]] = {
     "ticket": Ticket,
@@ -25,7 +27,14 @@ OWNER_TABLES: dict[PhotoOwnerType, type[Ticket | ScheduledTask | FuelFill]] = {
 
 
 def build_photo(context: UserWriteContext, form: PhotoUploadForm, content: bytes) -> Photo:
-    """Check the owner and the content. No lock is taken, because the file is written next."""
+    """Check the owner and the content.
+
+    The file is written next, so no lock is taken unless the owner has to be created first.
+    """
+    if form.owner_type == "ticket":
+        restore_deleted_ticket(context, form.owner_id)
+    elif form.owner_type == "task":
+        adopt_predicted_task(context, form.owner_id)
     return Photo(
         id=form.id,
         org_id=context.org_id,
