@@ -28,9 +28,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("record_id", "entity", "scope_id", name=op.f("pk_change")),
     )
     op.create_index(
-        op.f("ix_change_org_id_sequence_entity_record_id"),
+        op.f("ix_change_org_id_sequence_scope_id"),
         "change",
-        ["org_id", "sequence", "entity", "record_id"],
+        ["org_id", "sequence", "scope_id"],
         unique=False,
     )
     op.create_index(
@@ -71,15 +71,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_site_access_site_id"), "site_access", ["site_id"], unique=False)
     op.create_index(
-        op.f("ix_site_access_user_id_granted_sequence"),
+        op.f("ix_site_access_user_id_granted_sequence_site_id"),
         "site_access",
-        ["user_id", "granted_sequence"],
+        ["user_id", "granted_sequence", "site_id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_site_access_user_id_revoked_sequence"),
+        op.f("ix_site_access_user_id_revoked_sequence_site_id"),
         "site_access",
-        ["user_id", "revoked_sequence"],
+        ["user_id", "revoked_sequence", "site_id"],
         unique=False,
     )
     op.create_table(
