@@ -1,6 +1,7 @@
 """The ASGI application: `uvicorn mastline.main:app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, nullcontext
 
@@ -56,11 +57,19 @@ UPLOAD_LIMITS = {
     "/imports/": MAX_IMPORT_BYTES,
     "/console/import": MAX_IMPORT_BYTES,
 }
+GC_ALLOCATION_THRESHOLD = 20_000
+
+
+def tune_garbage_collector() -> None:
+    """By default, each large page or batch makes the collector scan every imported module."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     configure_logging()
+    tune_garbage_collector()
     app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSION_COUNT)
     app.state.live_hub = LiveHub()
     with run_scheduler(JOBS.values()) if get_settings().scheduler_enabled else nullcontext():

@@ -1,15 +1,18 @@
 """Keeps tickets in step with alarms. A ticket is linked to a site and an alarm code."""
 
 from collections import defaultdict
-from collections.abc import Sequence
-from uuid import UUID
+from collections.abc import Mapping, Sequence
+from typing import Any, NamedTuple
+from uuid import UUID, uuid4
 
 from sqlmodel import Session, col, select
 
 from mastline.alarms.rules import AlarmOutcome
 from mastline.changes.context import WriteContext
-from mastline.core.database import match_any
+from mastline.core.database import insert_rows, match_any
+from mastline.core.limits import MAX_NAME_LENGTH
 from mastline.models.alarms import Alarm
+from mastline.models.base import Severity
 from mastline.models.tickets import Ticket, TicketUpdate, TicketUpdateKind
 from mastline.tickets.creation import NewTicket, create_tickets
 from mastline.tickets.links import AlarmLink, LinkedTicket, load_latest_linked_tickets
@@ -17,12 +20,18 @@ from mastline.tickets.rules import compute_due_at, is_more_severe
 from mastline.tickets.timeline import (
     Timeline,
     add_server_status_change,
-    add_update,
     load_timelines,
     unassign_deactivated_users,
 )
 
 TICKET_CHANGING_KINDS = ("raised", "escalated", "cleared")
+
+
+class Note(NamedTuple):
+    """A timeline entry that does not change the status."""
+
+    kind: TicketUpdateKind
+    text: str = ""
 
 
 def update_tickets(context: WriteContext, outcomes: Sequence[AlarmOutcome]) -> None:
@@ -35,19 +44,19 @@ def update_tickets(context: WriteContext, outcomes: Sequence[AlarmOutcome]) -> N
         context.session, {_get_link(outcome) for outcome in relevant_outcomes}
     )
     open_links = {link for link, ticket in latest_tickets.items() if ticket.closed_at is None}
-    new_tickets = []
+    new_tickets: dict[AlarmLink, NewTicket] = {}
     follow_ups = []
     for outcome in relevant_outcomes:
         link = _get_link(outcome)
-        if link in open_links:
+        if link in open_links or link in new_tickets:
             if outcome.kind in TICKET_CHANGING_KINDS:
                 follow_ups.append(outcome)
         elif _requires_ticket(outcome) and not _was_dismissed(outcome, latest_tickets.get(link)):
-            new_tickets.append(_build_ticket(outcome))
-            open_links.add(link)
-    create_tickets(context, new_tickets)
-    if follow_ups:
-        _update_open_tickets(context, follow_ups)
+            new_tickets[link] = _build_ticket(outcome)
+    # Creating a ticket locks the organisation's ticket counter until the commit, so it comes late.
+    _update_open_tickets(context, [item for item in follow_ups if _get_link(item) in open_links])
+    create_tickets(context, list(new_tickets.values()))
+    _update_open_tickets(context, [item for item in follow_ups if _get_link(item) in new_tickets])
 
 
 def load_open_alarm_ids(session: Session, links: set[AlarmLink]) -> dict[AlarmLink, UUID]:
@@ -85,18 +94,21 @@ def _was_dismissed(outcome: AlarmOutcome, ticket: LinkedTicket | None) -> bool:
 
 def _build_ticket(outcome: AlarmOutcome) -> NewTicket:
     event = outcome.event
+    title = event.message.partition("\n")[0][:MAX_NAME_LENGTH] or event.code
     return NewTicket(
         site_id=event.site.id,
         asset_id=event.asset_id,
         alarm_id=outcome.alarm.id,
         alarm_code=event.code,
-        title=event.message.partition("\n")[0] or event.code,
-        description=f"Created automatically from alarm {event.code}.",
+        title=title,
+        description="" if event.message == title else event.message,
         severity=event.severity,
     )
 
 
 def _update_open_tickets(context: WriteContext, outcomes: Sequence[AlarmOutcome]) -> None:
+    if not outcomes:
+        return
     session = context.session
     links = {_get_link(outcome) for outcome in outcomes}
     tickets = session.exec(
@@ -117,58 +129,76 @@ def _update_open_tickets(context: WriteContext, outcomes: Sequence[AlarmOutcome]
         session, {_get_link(outcome) for outcome in outcomes if outcome.kind == "cleared"}
     )
 
-    for outcome in outcomes:
-        link = _get_link(outcome)
-        for ticket in tickets_by_link[link]:
-            context.record_change("ticket", ticket.id, ticket.site_id)
-            if outcome.kind == "cleared":
-                _add_note(context, ticket, "alarm_cleared")
-                # The same code may still be open on another asset.
-                if link not in open_alarm_ids:
-                    ticket.alarm_cleared_at = outcome.alarm.cleared_at
-                continue
-            if outcome.kind == "raised":
-                _record_new_raise(context, ticket, timelines[ticket.id], outcome)
-            _raise_ticket_severity(context, ticket, outcome)
+    rows = [
+        _build_note_row(context, ticket, note)
+        for outcome in outcomes
+        for ticket in tickets_by_link[_get_link(outcome)]
+        for note in _apply_outcome(context, ticket, timelines[ticket.id], outcome, open_alarm_ids)
+    ]
+    insert_rows(session, TicketUpdate, rows)
+    for row in rows:
+        context.record_change("ticketUpdate", row["id"], row["site_id"])
     unassign_deactivated_users(context, resolved_tickets, timelines)
+
+
+def _apply_outcome(
+    context: WriteContext,
+    ticket: Ticket,
+    timeline: Timeline,
+    outcome: AlarmOutcome,
+    open_alarm_ids: Mapping[AlarmLink, UUID],
+) -> list[Note]:
+    """Update `ticket`, and return the notes for its timeline."""
+    context.record_change("ticket", ticket.id, ticket.site_id)
+    if outcome.kind == "cleared":
+        # The same code may still be open on another asset.
+        if _get_link(outcome) not in open_alarm_ids:
+            ticket.alarm_cleared_at = outcome.alarm.cleared_at
+        return [Note("alarm_cleared")]
+    notes = (
+        _record_new_raise(context, ticket, timeline, outcome) if outcome.kind == "raised" else []
+    )
+    return notes + _raise_ticket_severity(context, ticket, outcome.event.severity)
 
 
 def _record_new_raise(
     context: WriteContext, ticket: Ticket, timeline: Timeline, outcome: AlarmOutcome
-) -> None:
+) -> list[Note]:
     ticket.alarm_id = outcome.alarm.id
     ticket.alarm_cleared_at = None
-    if ticket.status == "resolved":
-        add_server_status_change(
-            context,
-            ticket,
-            timeline,
-            kind="reopened",
-            status_to="in_progress",
-            text="The alarm was raised again.",
-        )
-    else:
-        _add_note(context, ticket, "alarm_raised", outcome.event.message)
-
-
-def _raise_ticket_severity(context: WriteContext, ticket: Ticket, outcome: AlarmOutcome) -> None:
-    severity = outcome.event.severity
-    if is_more_severe(severity, ticket.severity):
-        _add_note(context, ticket, "severity_raised", f"From {ticket.severity} to {severity}.")
-        ticket.severity = severity
-        ticket.due_at = min(ticket.due_at, compute_due_at(severity, context.now))
-
-
-def _add_note(
-    context: WriteContext, ticket: Ticket, kind: TicketUpdateKind, text: str = ""
-) -> None:
-    note = TicketUpdate(
-        ticket_id=ticket.id,
-        site_id=ticket.site_id,
-        author_id=context.actor_id,
-        kind=kind,
-        text=text,
-        assignee_id=ticket.assignee_id,
-        at=context.now,
+    if ticket.status != "resolved":
+        return [Note("alarm_raised", outcome.event.message)]
+    add_server_status_change(
+        context,
+        ticket,
+        timeline,
+        kind="reopened",
+        status_to="in_progress",
+        text="The alarm was raised again.",
     )
-    add_update(context, note)
+    return []
+
+
+def _raise_ticket_severity(context: WriteContext, ticket: Ticket, severity: Severity) -> list[Note]:
+    if not is_more_severe(severity, ticket.severity):
+        return []
+    note = Note("severity_raised", f"From {ticket.severity} to {severity}.")
+    ticket.severity = severity
+    ticket.due_at = min(ticket.due_at, compute_due_at(severity, context.now))
+    return [note]
+
+
+def _build_note_row(context: WriteContext, ticket: Ticket, note: Note) -> dict[str, Any]:
+    """A plain row: constructing a `TicketUpdate` costs more than storing one."""
+    return {
+        "id": uuid4(),
+        "ticket_id": ticket.id,
+        "site_id": ticket.site_id,
+        "author_id": context.actor_id,
+        "kind": note.kind,
+        "text": note.text,
+        "photo_ids": [],
+        "assignee_id": ticket.assignee_id,
+        "at": context.now,
+        "is_superseded": False,
+    }

@@ -1,7 +1,6 @@
 """The one path for raising and clearing alarms.
 
-Its number of statements does not depend on the number of events. Rows travel as one JSON
-parameter, which is faster to build than arrays and keeps a single prepared statement.
+Its number of statements does not depend on the number of events.
 """
 
 from collections.abc import Iterable, Sequence
@@ -15,6 +14,7 @@ from sqlalchemy import text
 from mastline.alarms.auto_tickets import update_tickets
 from mastline.alarms.rules import AlarmEvent, AlarmKey, AlarmOutcome, AlarmState, apply_event
 from mastline.changes.context import WriteContext
+from mastline.core.database import encode_rows
 from mastline.notifications.service import NotificationEvent, notify_users
 
 STATE_COLUMNS = ", ".join(field.name for field in fields(AlarmState))
@@ -87,7 +87,7 @@ def _load_latest_alarms(
         {"site_id": site_id, "code": code, "asset_id": asset_id} for site_id, code, asset_id in keys
     ]
     rows = context.session.connection().execute(
-        SELECT_LATEST_ALARMS, {"keys": to_json(key_rows).decode()}
+        SELECT_LATEST_ALARMS, {"keys": encode_rows(key_rows)}
     )
     alarms = [AlarmState(*row) for row in rows.all()]
     return {(alarm.site_id, alarm.code, alarm.asset_id): alarm for alarm in alarms}
@@ -110,7 +110,7 @@ def _save_alarms(
         SAVE_ALARMS,
         {
             "org_id": context.org_id,
-            "rows": to_json(list(alarms.values())).decode(),
+            "rows": encode_rows(list(alarms.values())),
             "data_site_ids": list(data_times),
             "data_times": to_json(data_times).decode(),
         },

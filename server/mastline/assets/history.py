@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlmodel import Session, col, func, select, tuple_
@@ -10,6 +11,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 from mastline.assets.schemas import AssetEventRecord
 from mastline.changes.actor import Actor
 from mastline.changes.context import WriteContext
+from mastline.changes.entities import read_rows
 from mastline.core.database import match_any
 from mastline.models.assets import Asset, AssetEvent, AssetEventKind
 from mastline.models.sites import Site
@@ -79,23 +81,19 @@ def list_asset_events(
         statement = statement.where(
             tuple_(*position) < last_position.correlate(None).scalar_subquery()
         )
-    return [_build_record(event, asset.site_id) for event in session.exec(statement)]
+    return [AssetEventRecord(**row, site_id=asset.site_id) for row in read_rows(session, statement)]
 
 
-def load_event_records(session: Session, _actor: Actor, ids: list[UUID]) -> list[AssetEventRecord]:
+def load_event_rows(session: Session, _actor: Actor, ids: list[UUID]) -> list[dict[str, Any]]:
     statement = (
         select(AssetEvent, col(Asset.site_id))
         .join(Asset, col(Asset.id) == AssetEvent.asset_id)
         .where(match_any(AssetEvent.id, ids), col(Asset.deleted_at).is_(None))
     )
-    return [_build_record(event, site_id) for event, site_id in session.exec(statement)]
+    return read_rows(session, statement)
 
 
 def select_expired_event_ids(_now: datetime) -> SelectOfScalar[UUID]:
     rank = func.row_number().over(partition_by=col(AssetEvent.asset_id), order_by=NEWEST_FIRST)
     ranked_events = select(col(AssetEvent.id), rank.label("rank")).subquery()
     return select(ranked_events.c.id).where(ranked_events.c.rank > REPLICATED_EVENT_COUNT)
-
-
-def _build_record(event: AssetEvent, site_id: UUID) -> AssetEventRecord:
-    return AssetEventRecord(**event.model_dump(), site_id=site_id)

@@ -2,16 +2,26 @@
 
 from collections.abc import Collection
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import exists, literal, update
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    CompoundSelect,
+    DateTime,
+    Uuid,
+    any_,
+    bindparam,
+    union,
+    update,
+)
 from sqlalchemy import select as select_columns
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, or_, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from mastline.changes.entitlement import select_entitlements
-from mastline.core.database import match_any
 from mastline.core.limits import RETENTION_PERIOD
 from mastline.models.changes import SiteAccess
 
@@ -52,50 +62,54 @@ def reconcile_site_access(
     affected_user_ids: set[UUID] = set()
     for column_name, ids in (("site_id", site_ids), ("user_id", user_ids)):
         if ids:
-            affected_user_ids |= _grant_access(session, column_name, ids, sequence, now)
-            affected_user_ids |= _revoke_access(session, column_name, ids, sequence, now)
+            parameters = {"ids": list(ids), "sequence": sequence, "now": now}
+            affected_user_ids.update(
+                session.connection().scalars(_build_reconciliation(column_name), parameters)
+            )
     return affected_user_ids
 
 
-def _grant_access(
-    session: Session, column_name: str, ids: Collection[UUID], sequence: int, now: datetime
-) -> set[UUID]:
-    entitlements = select_entitlements(now)
-    grants = (
-        select_columns(entitlements.c.user_id, entitlements.c.site_id, literal(sequence))
-        .where(match_any(entitlements.c[column_name], ids))
+@cache
+def _build_reconciliation(column_name: str) -> CompoundSelect[UUID]:
+    """Cached, because building it takes ten times as long as running it under the counter's lock."""
+    ids = any_(bindparam("ids", type_=ARRAY(Uuid)))
+    sequence = bindparam("sequence", type_=BigInteger)
+    now = bindparam("now", type_=DateTime(timezone=True))
+    all_entitlements = select_entitlements(now)
+    entitlements = (
+        select_columns(all_entitlements)
+        .where(all_entitlements.c[column_name] == ids)
         .distinct()
+        .cte("entitlement")
     )
-    statement = (
+    grants = (
         insert(SiteAccess)
-        .from_select(["user_id", "site_id", "granted_sequence"], grants)
+        .from_select(
+            ["user_id", "site_id", "granted_sequence"], select_columns(entitlements, sequence)
+        )
         .on_conflict_do_update(
             index_elements=["user_id", "site_id"],
             set_={"granted_sequence": sequence, "revoked_sequence": None, "revoked_at": None},
             where=col(SiteAccess.revoked_sequence).is_not(None),
         )
         .returning(col(SiteAccess.user_id))
+        .cte("granted")
     )
-    return set(session.connection().scalars(statement))
-
-
-def _revoke_access(
-    session: Session, column_name: str, ids: Collection[UUID], sequence: int, now: datetime
-) -> set[UUID]:
-    entitlements = select_entitlements(now)
-    is_entitled = exists().where(
-        match_any(entitlements.c[column_name], ids),
-        entitlements.c.user_id == SiteAccess.user_id,
-        entitlements.c.site_id == SiteAccess.site_id,
+    # EXCEPT is hashed or sorted whatever the row estimates are; an anti-join can be quadratic.
+    lapsed_pairs = (
+        select_columns(col(SiteAccess.user_id), col(SiteAccess.site_id))
+        .where(getattr(SiteAccess, column_name) == ids, col(SiteAccess.revoked_sequence).is_(None))
+        .except_(select_columns(entitlements))
+        .subquery()
     )
-    statement = (
+    revocations = (
         update(SiteAccess)
         .where(
-            match_any(getattr(SiteAccess, column_name), ids),
-            col(SiteAccess.revoked_sequence).is_(None),
-            ~is_entitled,
+            col(SiteAccess.user_id) == lapsed_pairs.c.user_id,
+            col(SiteAccess.site_id) == lapsed_pairs.c.site_id,
         )
         .values(revoked_sequence=sequence, revoked_at=now)
         .returning(col(SiteAccess.user_id))
+        .cte("revoked")
     )
-    return set(session.connection().scalars(statement))
+    return union(select_columns(grants), select_columns(revocations))

@@ -11,6 +11,7 @@ from sqlmodel import Session
 from mastline.changes.access import reconcile_site_access
 from mastline.changes.actor import Actor
 from mastline.core.clock import get_now
+from mastline.core.database import encode_rows
 
 # Each NOTIFY payload is the id of a changed scope: a site, a user or the organisation.
 LIVE_CHANNEL = "mastline_changes"
@@ -22,10 +23,8 @@ APPEND_CHANGES = text("""
         INSERT INTO change
             (org_id, entity, record_id, scope_id, is_removed, first_sequence, sequence)
         SELECT :org_id, touched.*, counter.sequence, counter.sequence
-        FROM counter, unnest(
-            CAST(:entities AS text[]), CAST(:record_ids AS uuid[]),
-            CAST(:scope_ids AS uuid[]), CAST(:removal_flags AS boolean[])
-        ) AS touched
+        FROM counter, json_to_recordset(CAST(:changes AS json))
+            AS touched (entity text, record_id uuid, scope_id uuid, is_removed boolean)
         ON CONFLICT (record_id, entity, scope_id)
         DO UPDATE SET sequence = excluded.sequence, is_removed = excluded.is_removed
     )
@@ -88,22 +87,11 @@ class WriteContext:
         Access is reconciled under the counter's lock, where it sees every earlier commit.
         """
         self.session.flush()
-        connection = self.session.connection()
-        if self._live_scope_ids:
-            # PostgreSQL delivers notifications only once the transaction has committed.
-            self._notify_scopes(self._live_scope_ids)
+        # PostgreSQL delivers notifications only once the transaction has committed.
+        self._notify_scopes(self._live_scope_ids)
         is_access_invalid = bool(self._access_site_ids or self._access_user_ids)
         if self._removal_flags or self._sequence_callbacks or is_access_invalid:
-            sequence: int = connection.execute(
-                APPEND_CHANGES,
-                {
-                    "org_id": self.org_id,
-                    "entities": [entity for entity, _, _ in self._removal_flags],
-                    "record_ids": [record_id for _, record_id, _ in self._removal_flags],
-                    "scope_ids": [scope_id for _, _, scope_id in self._removal_flags],
-                    "removal_flags": list(self._removal_flags.values()),
-                },
-            ).scalar_one()
+            sequence = self._append_changes()
             if is_access_invalid:
                 affected_user_ids = reconcile_site_access(
                     self.session,
@@ -118,10 +106,20 @@ class WriteContext:
         self.session.commit()
         self._clear_pending_work()
 
+    def _append_changes(self) -> int:
+        changes = [
+            {"entity": entity, "record_id": record_id, "scope_id": scope_id, "is_removed": flag}
+            for (entity, record_id, scope_id), flag in self._removal_flags.items()
+        ]
+        parameters = {"org_id": self.org_id, "changes": encode_rows(changes)}
+        sequence: int = self.session.connection().execute(APPEND_CHANGES, parameters).scalar_one()
+        return sequence
+
     def _notify_scopes(self, scope_ids: set[UUID]) -> None:
-        self.session.connection().execute(
-            NOTIFY_SCOPES, {"channel": LIVE_CHANNEL, "scope_ids": list(scope_ids)}
-        )
+        if scope_ids:
+            self.session.connection().execute(
+                NOTIFY_SCOPES, {"channel": LIVE_CHANNEL, "scope_ids": list(scope_ids)}
+            )
 
     def _clear_pending_work(self) -> None:
         self._removal_flags.clear()

@@ -13,13 +13,14 @@ class Position(NamedTuple):
     """A point in the order of changes; a page holds what follows it."""
 
     sequence: int
+    scope_id: UUID
     entity: str
     record_id: UUID
 
 
 def build_position_after(sequence: int) -> Position:
     """Return the position that follows every change up to and including `sequence`."""
-    return Position(sequence + 1, "", UUID(int=0))
+    return Position(sequence + 1, UUID(int=0), "", UUID(int=0))
 
 
 @dataclass(frozen=True)
@@ -30,21 +31,19 @@ class Cursor:
     position: Position
 
     def encode(self) -> str:
-        sequence, entity, record_id = self.position
-        parts = [self.epoch.hex, self.start_sequence, sequence, entity, record_id.hex]
+        sequence, scope_id, entity, record_id = self.position
+        parts = [self.epoch.hex, self.start_sequence, sequence, scope_id.hex, entity, record_id.hex]
         return SEPARATOR.join(map(str, parts))
 
 
 EntityName = Annotated[str, StringConstraints(pattern="^[A-Za-z]*$")]
-CURSOR_PARTS = TypeAdapter(tuple[UUID, NonNegativeInt, NonNegativeInt, EntityName, UUID])
+CURSOR_PARTS = TypeAdapter(tuple[UUID, NonNegativeInt, NonNegativeInt, UUID, EntityName, UUID])
 
 
 def decode_cursor(value: str) -> Cursor | None:
     """Return None if `value` is unreadable."""
     try:
-        epoch, start_sequence, sequence, entity, record_id = CURSOR_PARTS.validate_python(
-            value.split(SEPARATOR)
-        )
+        epoch, start_sequence, *position = CURSOR_PARTS.validate_python(value.split(SEPARATOR))
     except ValidationError:
         return None
-    return Cursor(epoch, start_sequence, Position(sequence, entity, record_id))
+    return Cursor(epoch, start_sequence, Position._make(position))

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, select, union_all
+from sqlalchemy import ColumnElement, Select, select, union_all
 from sqlalchemy.sql.selectable import Subquery
 from sqlmodel import col, func, or_
 
@@ -14,7 +14,7 @@ from mastline.models.tasks import ScheduledTask
 from mastline.models.tickets import Ticket
 
 
-def select_entitlements(now: datetime) -> Subquery:
+def select_entitlements(now: datetime | ColumnElement[datetime]) -> Subquery:
     """Select `(user_id, site_id)` pairs, with duplicates.
 
     Supervisors keep archived sites, whose history and late evidence they still review.

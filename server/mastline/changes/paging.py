@@ -9,45 +9,58 @@ from mastline.changes.actor import Actor
 from mastline.changes.cursor import Cursor, Position
 
 # A record's position is the latest event that concerns the user: its change, the grant of its
-# site, or the revocation. Each branch covers one case with an index of its own. Visibility is
-# resolved across scopes afterwards, because a moved record has a row for each site it was at.
+# site, or the revocation. Each branch covers one case with an index of its own. Within one event
+# the order is by scope, so a page of a large grant reads only the sites that it returns. Visibility
+# is resolved across scopes afterwards, because a moved record has a row for each site it was at.
 SELECT_PAGE = text("""
     WITH page AS (
         (
-            SELECT sequence, entity, record_id FROM change
+            SELECT sequence, scope_id, entity, record_id FROM change
             WHERE scope_id IN (:org_id, :user_id)
               AND sequence >= :sequence
-              AND (sequence, entity, record_id) > (:sequence, :entity, :record_id)
+              AND (sequence, scope_id, entity, record_id)
+                > (:sequence, :scope_id, :entity, :record_id)
               AND (NOT is_removed OR sequence > :start_sequence)
-            ORDER BY 1, 2, 3 LIMIT :row_limit
+            ORDER BY 1, 2, 3, 4 LIMIT :row_limit
         ) UNION (
-            SELECT sequence, entity, record_id
+            SELECT sequence, scope_id, entity, record_id
             FROM change JOIN site_access ON site_id = scope_id AND user_id = :user_id
             WHERE org_id = :org_id AND revoked_sequence IS NULL AND sequence >= granted_sequence
               AND sequence >= :sequence
-              AND (sequence, entity, record_id) > (:sequence, :entity, :record_id)
+              AND (sequence, scope_id, entity, record_id)
+                > (:sequence, :scope_id, :entity, :record_id)
               AND (NOT is_removed OR sequence > :start_sequence)
-            ORDER BY 1, 2, 3 LIMIT :row_limit
+            ORDER BY 1, 2, 3, 4 LIMIT :row_limit
         ) UNION (
-            SELECT granted_sequence, entity, record_id
-            FROM site_access JOIN change ON scope_id = site_id AND sequence < granted_sequence
-            WHERE user_id = :user_id AND revoked_sequence IS NULL AND granted_sequence >= :sequence
-              AND (granted_sequence, entity, record_id) > (:sequence, :entity, :record_id)
-              AND (NOT is_removed OR sequence > :start_sequence)
-            ORDER BY 1, 2, 3 LIMIT :row_limit
+            SELECT granted_sequence, site_id, entity, record_id
+            FROM site_access, LATERAL (
+                SELECT entity, record_id FROM change
+                WHERE scope_id = site_id AND sequence < granted_sequence
+                  AND (NOT is_removed OR sequence > :start_sequence)
+                OFFSET 0 -- reads site by site, so that the limit ends the scan
+            ) AS granted
+            WHERE user_id = :user_id AND revoked_sequence IS NULL
+              AND (granted_sequence, site_id) >= (:sequence, :scope_id)
+              AND (granted_sequence, site_id, entity, record_id)
+                > (:sequence, :scope_id, :entity, :record_id)
+            ORDER BY 1, 2, 3, 4 LIMIT :row_limit
         ) UNION (
-            SELECT revoked_sequence, entity, record_id
-            FROM site_access
-            JOIN change ON scope_id = site_id AND first_sequence <= revoked_sequence
-            WHERE user_id = :user_id
-              AND revoked_sequence >= :sequence AND revoked_sequence > :start_sequence
-              AND (revoked_sequence, entity, record_id) > (:sequence, :entity, :record_id)
-              AND (NOT is_removed OR sequence > :start_sequence)
-            ORDER BY 1, 2, 3 LIMIT :row_limit
+            SELECT revoked_sequence, site_id, entity, record_id
+            FROM site_access, LATERAL (
+                SELECT entity, record_id FROM change
+                WHERE scope_id = site_id AND first_sequence <= revoked_sequence
+                  AND (NOT is_removed OR sequence > :start_sequence)
+                OFFSET 0
+            ) AS revoked
+            WHERE user_id = :user_id AND revoked_sequence > :start_sequence
+              AND (revoked_sequence, site_id) >= (:sequence, :scope_id)
+              AND (revoked_sequence, site_id, entity, record_id)
+                > (:sequence, :scope_id, :entity, :record_id)
+            ORDER BY 1, 2, 3, 4 LIMIT :row_limit
         )
-        ORDER BY 1, 2, 3 LIMIT :row_limit
+        ORDER BY 1, 2, 3, 4 LIMIT :row_limit
     )
-    SELECT sequence, entity, record_id, EXISTS (
+    SELECT sequence, scope_id, entity, record_id, EXISTS (
         SELECT FROM change
         LEFT JOIN site_access ON site_id = scope_id AND user_id = :user_id
         WHERE change.record_id = page.record_id AND change.entity = page.entity AND NOT is_removed
@@ -55,7 +68,7 @@ SELECT_PAGE = text("""
                OR (site_id IS NOT NULL AND revoked_sequence IS NULL))
         OFFSET 0 -- keeps the planner from hashing the whole change log
     )
-    FROM page ORDER BY 1, 2, 3
+    FROM page ORDER BY 1, 2, 3, 4
 """)
 
 
@@ -75,7 +88,4 @@ def read_page(session: Session, actor: Actor, cursor: Cursor, row_limit: int) ->
             **cursor.position._asdict(),
         },
     )
-    return [
-        PageEntry(Position(sequence, entity, record_id), is_visible)
-        for sequence, entity, record_id, is_visible in rows
-    ]
+    return [PageEntry(Position._make(position), is_visible) for *position, is_visible in rows.all()]

@@ -1,13 +1,14 @@
 """The engine, and database sessions for requests."""
 
-from collections.abc import AsyncIterator, Iterable
+from collections.abc import AsyncIterator, Iterable, Mapping, Sequence
 from functools import cache
 from typing import Annotated, Any
 
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
-from sqlalchemy import ARRAY, ColumnElement, Engine, any_, func, literal, make_url
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, ColumnElement, Engine, TextClause, any_, func, literal, make_url, text
 from sqlmodel import Session, col, create_engine, select
 
 from mastline.core.settings import get_database_url
@@ -53,6 +54,26 @@ def match_any(column: Any, values: Iterable[Any]) -> ColumnElement[bool]:  # noq
     attribute: Any = col(column)
     condition: ColumnElement[bool] = attribute == any_(literal(list(values), ARRAY(attribute.type)))
     return condition
+
+
+def encode_rows(rows: Sequence[object]) -> str:
+    """Encode `rows` as one JSON parameter, which is many times faster to build than arrays."""
+    return to_json(rows).decode()
+
+
+def insert_rows(session: Session, table: type[Any], rows: Sequence[Mapping[str, Any]]) -> None:
+    """Insert `rows` with one statement. The model's defaults do not apply: a missing key is NULL."""
+    if rows:
+        statement = _build_json_insert(table.__tablename__)
+        session.connection().execute(statement, {"rows": encode_rows(rows)})
+
+
+@cache
+def _build_json_insert(table_name: str) -> TextClause:
+    return text(
+        f"INSERT INTO {table_name} "
+        f"SELECT * FROM json_populate_recordset(CAST(NULL AS {table_name}), CAST(:rows AS json))"
+    )
 
 
 def acquire_advisory_lock(session: Session, name: str) -> None:

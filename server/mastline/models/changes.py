@@ -26,7 +26,7 @@ class Change(Table, table=True):
 
     __table_args__ = (
         Index(None, "scope_id", "sequence"),
-        Index(None, "org_id", "sequence", "entity", "record_id"),
+        Index(None, "org_id", "sequence", "scope_id"),
     )
 
     record_id: UUID = Field(primary_key=True)
@@ -41,8 +41,8 @@ class Change(Table, table=True):
 class SiteAccess(Table, table=True):
     __tablename__ = "site_access"
     __table_args__ = (
-        Index(None, "user_id", "granted_sequence"),
-        Index(None, "user_id", "revoked_sequence"),
+        Index(None, "user_id", "granted_sequence", "site_id"),
+        Index(None, "user_id", "revoked_sequence", "site_id"),
     )
 
     user_id: UUID = Field(primary_key=True)

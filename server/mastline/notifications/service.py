@@ -6,11 +6,10 @@ from datetime import timedelta
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert
 from sqlmodel import col, select
 
 from mastline.changes.context import UserWriteContext, WriteContext
-from mastline.core.database import match_any
+from mastline.core.database import insert_rows, match_any
 from mastline.core.errors import NotFoundError
 from mastline.models.accounts import Role, User
 from mastline.models.changes import SiteAccess
@@ -36,6 +35,8 @@ class NotificationEvent:
 
 def notify_users(context: WriteContext, events: Sequence[NotificationEvent]) -> None:
     """Store each event for its recipients, except the user whose action caused it."""
+    if not events:
+        return
     site_users = _load_site_users(context, events)
     deliveries = [
         (user_id, event)
@@ -67,8 +68,7 @@ def notify_users(context: WriteContext, events: Sequence[NotificationEvent]) -> 
             }
         )
         context.record_change("notification", notification_id, user_id)
-    if rows:
-        context.session.connection().execute(insert(Notification), rows)
+    insert_rows(context.session, Notification, rows)
 
 
 def mark_notification_read(context: UserWriteContext, mutation: NotificationReadMutation) -> None:

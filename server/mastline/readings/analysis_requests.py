@@ -7,11 +7,12 @@ from uuid import UUID
 from sqlalchemy import text
 
 from mastline.changes.context import WriteContext
+from mastline.core.database import encode_rows
 
 UPSERT_REQUESTS = text("""
     INSERT INTO analysis_request (site_id, earliest_at, is_routine)
     SELECT requested.*, :is_routine
-    FROM unnest(CAST(:site_ids AS uuid[]), CAST(:times AS timestamptz[])) AS requested
+    FROM json_to_recordset(CAST(:rows AS json)) AS requested (site_id uuid, at timestamptz)
     ON CONFLICT (site_id) DO UPDATE SET
         earliest_at = least(analysis_request.earliest_at, excluded.earliest_at),
         is_routine = analysis_request.is_routine AND excluded.is_routine
@@ -22,11 +23,7 @@ def request_analysis(
     context: WriteContext, earliest_times: Mapping[UUID, datetime], *, is_routine: bool = False
 ) -> None:
     """`earliest_times` maps the id of each locked site to the event time of its oldest change."""
+    rows = [{"site_id": site_id, "at": at} for site_id, at in earliest_times.items()]
     context.session.connection().execute(
-        UPSERT_REQUESTS,
-        {
-            "site_ids": list(earliest_times),
-            "times": list(earliest_times.values()),
-            "is_routine": is_routine,
-        },
+        UPSERT_REQUESTS, {"rows": encode_rows(rows), "is_routine": is_routine}
     )

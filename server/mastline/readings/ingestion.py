@@ -6,12 +6,11 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import col, select
 
 from mastline.changes.context import WriteContext
-from mastline.core.database import match_any
+from mastline.core.database import encode_rows, insert_rows, match_any
 from mastline.core.schemas import MIN_TIMESTAMP
 from mastline.models.readings import PowerReading, ReadingSource
 from mastline.readings.analysis_requests import request_analysis
@@ -39,14 +38,9 @@ SELECT_STORED_INDICES = text("""
     ) AS stored
 """)
 
-INSERT_READINGS = text("""
-    INSERT INTO power_reading
-    SELECT * FROM json_populate_recordset(CAST(NULL AS power_reading), CAST(:rows AS json))
-""")
-
 ADVANCE_LAST_DATA_TIMES = text("""
     UPDATE site SET last_data_at = latest.at
-    FROM unnest(CAST(:site_ids AS uuid[]), CAST(:times AS timestamptz[])) AS latest (site_id, at)
+    FROM json_to_recordset(CAST(:rows AS json)) AS latest (site_id uuid, at timestamptz)
     WHERE site.id = ANY(CAST(:site_ids AS uuid[])) AND site.id = latest.site_id
         AND (site.last_data_at IS NULL OR site.last_data_at < latest.at)
     RETURNING site.id
@@ -83,7 +77,7 @@ def ingest_readings(
     ]
     if source == "integration":
         _group_flagged_rows(context, [row for row in rows if row["flags"]])
-    context.session.connection().execute(INSERT_READINGS, {"rows": to_json(rows).decode()})
+    insert_rows(context.session, PowerReading, rows)
     for row in rows:
         if row["is_replicated"]:
             context.record_change("powerReading", row["id"], row["site_id"])
@@ -106,7 +100,7 @@ def _discard_replays(
     ]
     stored_indices = set(
         context.session.connection().scalars(
-            SELECT_STORED_INDICES, {"keys": to_json(keys).decode(), "source": source}
+            SELECT_STORED_INDICES, {"keys": encode_rows(keys), "source": source}
         )
     )
     return [reading for index, reading in enumerate(events.values()) if index not in stored_indices]
@@ -227,8 +221,8 @@ def _advance_last_data_times(
     latest_times = {
         reading.site_id: min(reading.observation.at, context.now) for reading in readings
     }
+    rows = [{"site_id": site_id, "at": at} for site_id, at in latest_times.items()]
     for site_id in context.session.connection().scalars(
-        ADVANCE_LAST_DATA_TIMES,
-        {"site_ids": list(latest_times), "times": list(latest_times.values())},
+        ADVANCE_LAST_DATA_TIMES, {"site_ids": list(latest_times), "rows": encode_rows(rows)}
     ):
         context.record_change("site", site_id, site_id, is_routine=is_routine)

@@ -45,7 +45,7 @@ def read_changes(session: Session, actor: Actor, since: str) -> dict[str, Any]:
 def _load_changes(session: Session, actor: Actor, entries: list[PageEntry]) -> list[dict[str, Any]]:
     records: dict[tuple[str, UUID], Record | None] = {}
     visible_ids: dict[str, list[UUID]] = defaultdict(list)
-    for (_, entity_name, record_id), is_visible in entries:
+    for (_, _, entity_name, record_id), is_visible in entries:
         records[entity_name, record_id] = None
         if is_visible:
             visible_ids[entity_name].append(record_id)
@@ -53,7 +53,8 @@ def _load_changes(session: Session, actor: Actor, entries: list[PageEntry]) -> l
     for entity_name, ids in visible_ids.items():
         entity = ENTITIES[entity_name]
         for row in entity.load_rows(session, actor, ids):
-            records[entity_name, row.id] = entity.record_type.model_validate(row)
+            record = entity.record_type.model_validate(row)
+            records[entity_name, record.id] = record
 
     return [
         {"entity": entity_name, "id": record_id, "record": record}

@@ -7,7 +7,7 @@ from sqlalchemy import union_all
 from sqlmodel import col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
-from mastline.changes.entities import ReplicatedEntity, build_table_loader
+from mastline.changes.entities import ReplicatedEntity, build_model_loader
 from mastline.fuel.sync import select_expired_fill_ids
 from mastline.models.photos import Photo
 from mastline.photos.schemas import PhotoRecord
@@ -23,5 +23,5 @@ def select_expired_photo_ids(now: datetime) -> SelectOfScalar[UUID]:
 
 
 ENTITIES = [
-    ReplicatedEntity("photo", PhotoRecord, build_table_loader(Photo), select_expired_photo_ids)
+    ReplicatedEntity("photo", PhotoRecord, build_model_loader(Photo), select_expired_photo_ids)
 ]
