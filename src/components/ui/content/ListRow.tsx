@@ -6,13 +6,14 @@ import { Column, Row } from '../base/Flex';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { useIsTextLarge } from '../base/useIsTextLarge';
 
 interface ListRowProps {
   title: string;
   titleColor?: Foreground;
   subtitle?: string;
   leading?: ReactNode;
-  /** Static content, such as a pill. */
+  /** Static content, such as a pill. Large text moves it below the subtitle. */
   trailing?: ReactNode;
   /** A control, rendered outside the row's pressable area. */
   action?: ReactNode;
@@ -39,27 +40,41 @@ export function ListRow({
   accessibilityLabel,
   children,
 }: ListRowProps) {
-  const rowStyle = [styles.row, !compact && styles.padded];
+  const isTextLarge = useIsTextLarge();
+  const rowStyle = [
+    styles.row,
+    !compact && styles.padded,
+    isTextLarge && styles.wideRow,
+  ];
   const content = (
     <>
       {leading}
       <Column gap="xxs" fill>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={3}>
+        <Text
+          variant="rowTitle"
+          color={titleColor}
+          numberOfLines={isTextLarge ? undefined : 3}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" numberOfLines={4}>
+          <Text variant="label" numberOfLines={isTextLarge ? undefined : 4}>
             {subtitle}
           </Text>
         ) : null}
         {children}
+        {trailing && isTextLarge ? (
+          <Column align="flex-start">{trailing}</Column>
+        ) : null}
       </Column>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isTextLarge ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : null}
       {chevron && <Icon icon={ChevronRight} size={18} color="secondary" />}
     </>
   );
   return (
-    <Row>
+    <Row wrap={isTextLarge} justify="flex-end">
       {onPress ? (
         <Touchable
           aria-label={accessibilityLabel}
@@ -71,19 +86,26 @@ export function ListRow({
       ) : (
         <View style={rowStyle}>{content}</View>
       )}
-      {action ? <View style={styles.trailing}>{action}</View> : null}
+      {action ? (
+        <View style={!isTextLarge && styles.trailing}>{action}</View>
+      ) : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
+  // Leaves room for an icon button; a wider action wraps onto its own line.
+  // Yoga would ignore the basis of an only flexible child that both grows and shrinks.
+  wideRow: { flexBasis: '75%', flexShrink: 0 },
   padded: { paddingVertical: 10, minHeight: 60 },
   trailing: { maxWidth: '42%', alignItems: 'flex-end' },
 });

@@ -1,18 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
 import {
-  ScrollView,
   StyleSheet,
   View,
   type AccessibilityProps,
+  type ViewProps,
 } from 'react-native';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { Icon, type IconComponent } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { ScrollRow, type ScrollRowProps } from './ScrollRow';
 
-interface ChipProps extends AccessibilityProps {
+interface ChipProps extends AccessibilityProps, Pick<ViewProps, 'onLayout'> {
   label: string;
   active: boolean;
   icon?: IconComponent;
@@ -87,22 +87,11 @@ export function DropdownChip({
   );
 }
 
-/** Scrolls horizontally to the edges of the page. */
-export function ChipRow({
-  children,
-  ...accessibilityProps
-}: AccessibilityProps & { children: ReactNode }) {
+export function ChipRow(
+  props: Pick<ScrollRowProps, 'role' | 'centerX' | 'children'>,
+) {
   return (
-    <ScrollView
-      {...accessibilityProps}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
+    <ScrollRow {...props} style={styles.row} contentStyle={styles.rowContent} />
   );
 }
 
@@ -126,16 +115,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.chip,
   },
   active: { backgroundColor: colors.primary },
-  row: {
-    flexGrow: 0,
-    flexShrink: 0,
-    marginHorizontal: -spacing.lg,
-    marginVertical: -5,
-  },
-  rowContent: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
+  row: { marginVertical: -5 },
+  rowContent: { alignItems: 'center', gap: spacing.sm },
 });

@@ -1,8 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { colors, sizes, spacing } from '../../../theme';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { Chip, ChipRow } from './Chips';
+import { ScrollRow } from './ScrollRow';
 
 export interface TabOption<Value extends string = string> {
   value: Value;
@@ -20,13 +22,25 @@ function formatTabLabel({ label, count }: TabOption): string {
   return count ? `${label} ${count}` : label;
 }
 
+function useTabCenters() {
+  const [centers, setCenters] = useState<Record<string, number>>({});
+
+  function recordCenter(value: string, event: LayoutChangeEvent): void {
+    const { x, width } = event.nativeEvent.layout;
+    setCenters(previous => ({ ...previous, [value]: x + width / 2 }));
+  }
+
+  return { centers, recordCenter };
+}
+
 export function SegmentedChips<Value extends string>({
   options,
   value,
   onChange,
 }: TabsProps<Value>) {
+  const { centers, recordCenter } = useTabCenters();
   return (
-    <ChipRow role="tablist">
+    <ChipRow role="tablist" centerX={centers[value]}>
       {options.map(option => (
         <Chip
           key={option.value}
@@ -35,6 +49,7 @@ export function SegmentedChips<Value extends string>({
           label={formatTabLabel(option)}
           active={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={event => recordCenter(option.value, event)}
         />
       ))}
     </ChipRow>
@@ -46,14 +61,14 @@ export function UnderlineTabs<Value extends string>({
   value,
   onChange,
 }: TabsProps<Value>) {
+  const { centers, recordCenter } = useTabCenters();
   return (
     <View style={styles.container}>
-      <ScrollView
+      <ScrollRow
         role="tablist"
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.tabs}
+        centerX={centers[value]}
+        style={styles.row}
+        contentStyle={styles.tabs}
       >
         {options.map(option => {
           const isSelected = option.value === value;
@@ -64,6 +79,7 @@ export function UnderlineTabs<Value extends string>({
               aria-selected={isSelected}
               aria-label={formatTabLabel(option)}
               onPress={() => onChange(option.value)}
+              onLayout={event => recordCenter(option.value, event)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Text
@@ -75,7 +91,7 @@ export function UnderlineTabs<Value extends string>({
             </Touchable>
           );
         })}
-      </ScrollView>
+      </ScrollRow>
     </View>
   );
 }
@@ -86,13 +102,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.inputBorder,
   },
-  scrollView: { marginHorizontal: -spacing.lg, marginBottom: -1 },
-  tabs: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
+  row: { marginBottom: -1 },
+  tabs: { justifyContent: 'space-between', gap: spacing.md },
   tab: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -13,7 +13,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../../theme';
 import { Column, Divider } from '../base/Flex';
 import { EmptyState } from '../content/EmptyState';
@@ -23,6 +23,7 @@ import type { RefreshProps } from '../forms/FormScrollView';
 import {
   buildItemEntries,
   buildSectionEntries,
+  getEntryKey,
   type ListEntry,
   type ListSection,
 } from './listEntries';
@@ -74,10 +75,8 @@ export function VirtualList<Item>({
   const contentInset = useContext(ContentInsetContext);
   const entries = useMemo(
     () =>
-      sections
-        ? buildSectionEntries(sections, getKey)
-        : buildItemEntries(items ?? [], getKey),
-    [items, sections, getKey],
+      sections ? buildSectionEntries(sections) : buildItemEntries(items ?? []),
+    [items, sections],
   );
 
   useEffect(() => {
@@ -137,7 +136,7 @@ export function VirtualList<Item>({
     <FlashList
       ref={listRef}
       data={entries}
-      keyExtractor={entry => entry.key}
+      keyExtractor={entry => getEntryKey(entry, getKey)}
       getItemType={entry => entry.type}
       renderItem={renderEntry}
       ListHeaderComponent={
@@ -147,6 +146,7 @@ export function VirtualList<Item>({
       ListEmptyComponent={renderPlaceholder()}
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       refreshing={refreshing}
       onRefresh={onRefresh}
       onEndReached={onEndReached}

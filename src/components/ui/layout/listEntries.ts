@@ -7,10 +7,10 @@ export interface ListSection<Item> {
 }
 
 export type ListEntry<Item> =
-  | { type: 'section'; key: string; section: ListSection<Item> }
+  | { type: 'section'; section: ListSection<Item> }
   | {
       type: 'item';
-      key: string;
+      sectionKey: string;
       item: Item;
       isFirst: boolean;
       isLast: boolean;
@@ -18,12 +18,11 @@ export type ListEntry<Item> =
 
 export function buildItemEntries<Item>(
   items: readonly Item[],
-  getKey: (item: Item) => string,
   sectionKey = '',
 ): ListEntry<Item>[] {
   return items.map((item, index) => ({
     type: 'item',
-    key: `item:${sectionKey}:${getKey(item)}`,
+    sectionKey,
     item,
     isFirst: index === 0,
     isLast: index === items.length - 1,
@@ -33,12 +32,21 @@ export function buildItemEntries<Item>(
 /** Omits sections without items. */
 export function buildSectionEntries<Item>(
   sections: readonly ListSection<Item>[],
-  getKey: (item: Item) => string,
 ): ListEntry<Item>[] {
   return sections
     .filter(section => section.items.length > 0)
     .flatMap((section): ListEntry<Item>[] => [
-      { type: 'section', key: `section:${section.key}`, section },
-      ...buildItemEntries(section.items, getKey, section.key),
+      { type: 'section', section },
+      ...buildItemEntries(section.items, section.key),
     ]);
+}
+
+/** Computed on demand, because the list asks only for the keys of its visible entries. */
+export function getEntryKey<Item>(
+  entry: ListEntry<Item>,
+  getKey: (item: Item) => string,
+): string {
+  return entry.type === 'section'
+    ? `section:${entry.section.key}`
+    : `item:${entry.sectionKey}:${getKey(entry.item)}`;
 }

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, tones } from '../../../theme';
+import { colors, radii, spacing, tones } from '../../../theme';
 import { Column } from '../base/Flex';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
@@ -125,6 +125,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
+    // Android drops the radius of a view that gains its background after mounting.
+    backgroundColor: colors.sheet,
   },
   checkedRow: { backgroundColor: tones.info.tint },
   message: { padding: spacing.xl },

@@ -29,8 +29,8 @@ const TOAST_TONES = {
   },
 };
 
-// Clears the tab bar and the action bar.
-const BOTTOM_OFFSET = 92;
+// Clears the create button above the tab bar, and an action bar with two rows of buttons.
+const BOTTOM_OFFSET = 152;
 
 type ToastTone = keyof typeof TOAST_TONES;
 type ShowToast = (message: string, tone?: ToastTone) => void;
