@@ -11,6 +11,12 @@ test.each([
   );
 });
 
+test("a zone name that the phone does not know gives the phone's own date", () => {
+  const timeMs = new Date(2026, 2, 1, 23, 30).getTime();
+
+  expect(getDateInZone(timeMs, 'Africa/Renamed')).toBe('2026-03-01');
+});
+
 test('adding days crosses a leap day', () => {
   expect(addDaysToDate('2028-02-15', 30)).toBe('2028-03-16');
 });

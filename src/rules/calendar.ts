@@ -9,16 +9,27 @@ interface ZoneCalendar {
 
 const calendars = new Map<string, ZoneCalendar>();
 
+// Parsing en-US output avoids `formatToParts`, which Hermes implements only in part.
+const DATE_FIELDS = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+} as const;
+
+function createDateFormat(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...DATE_FIELDS, timeZone });
+  } catch {
+    // Hermes knows only the system's zone names, and an older phone lacks newer ones such as
+    // `Europe/Kyiv`. A site's staff are normally in its zone, so the phone's own replaces it.
+    return new Intl.DateTimeFormat('en-US', DATE_FIELDS);
+  }
+}
+
 /** Returns the calendar day, `YYYY-MM-DD`, that `timeMs` falls on in an IANA `timeZone`. */
 export function getDateInZone(timeMs: number, timeZone: string): string {
   const calendar = calendars.get(timeZone) ?? {
-    // Parsing en-US output avoids `formatToParts`, which Hermes implements only in part.
-    dateFormat: new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    }),
+    dateFormat: createDateFormat(timeZone),
     lastTimeMs: null,
     lastDate: '',
   };
