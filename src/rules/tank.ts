@@ -10,7 +10,7 @@ export const REFUEL_TARGET_PCT = 95;
 const RESERVE_PCT = 5;
 
 type TankLevel = NonNullable<SiteConsumption['tankLevel']>;
-type Forecast = Pick<
+export type Forecast = Pick<
   SiteConsumption,
   'tankLevel' | 'dailyMeanLitres' | 'daysToEmpty' | 'litresToBring'
 >;
@@ -61,7 +61,10 @@ function findLatestRecordedLevel(
 }
 
 /** The server's forecast, or the same calculation for a level that it has not analysed yet. */
-function getForecast(site: Site, records: FuelRecords): Forecast | undefined {
+export function getForecast(
+  site: Site,
+  records: FuelRecords,
+): Forecast | undefined {
   const { consumption } = records;
   const tankLevel = findLatestRecordedLevel(site, records);
   if (!tankLevel || !isNewer(tankLevel, consumption?.tankLevel)) {
@@ -82,13 +85,12 @@ function getForecast(site: Site, records: FuelRecords): Forecast | undefined {
   };
 }
 
-/** The last known level, with its forecast advanced from that level's time to `nowMs`. */
-export function getTankStatus(
+/** The last known level, with `forecast` advanced from that level's time to `nowMs`. */
+export function advanceForecast(
   site: Site,
-  records: FuelRecords,
+  forecast: Forecast | undefined,
   nowMs: number,
 ): TankStatus | null {
-  const forecast = getForecast(site, records);
   if (!hasTank(site) || !forecast?.tankLevel) {
     return null;
   }
@@ -107,6 +109,14 @@ export function getTankStatus(
     litresToBring:
       litresToBring === null ? null : Math.round(litresToBring + burnedLitres),
   };
+}
+
+export function getTankStatus(
+  site: Site,
+  records: FuelRecords,
+  nowMs: number,
+): TankStatus | null {
+  return advanceForecast(site, getForecast(site, records), nowMs);
 }
 
 export function needsRefuelSoon({ daysLeft }: TankStatus): boolean {

@@ -34,7 +34,9 @@ export function compareStrings(left: string, right: string): number {
 }
 
 export function compareIgnoringCase(left: string, right: string): number {
-  return compareStrings(left.toLowerCase(), right.toLowerCase());
+  return left === right
+    ? 0
+    : compareStrings(left.toLowerCase(), right.toLowerCase());
 }
 
 /** Orders ISO timestamps, oldest first, whatever their offset and precision. */

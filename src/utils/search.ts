@@ -1,3 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 /** Lower-cases `text` and strips its diacritics, so that "eglise" finds "Église". */
 export function normalizeSearchText(text: string): string {
   const lowerCaseText = text.toLowerCase();
@@ -8,7 +10,7 @@ export function normalizeSearchText(text: string): string {
 
 /**
  * Returns a search over immutable items: an item matches if its text contains every word of the
- * query. Each item's text is normalised once.
+ * query. Each item's text is normalised once, when its list is first shown, not on a keystroke.
  */
 export function createSearch<T extends object>(
   getSearchText: (item: T) => string,
@@ -24,13 +26,24 @@ export function createSearch<T extends object>(
     return text;
   }
 
-  return (items, query) =>
-    normalizeSearchText(query)
-      .split(/\s+/)
-      .filter(word => word !== '')
-      .reduce(
-        (matches, word) =>
-          matches.filter(item => getNormalizedText(item).includes(word)),
-        items,
+  const listTexts = lruMemoize((items: readonly T[]) =>
+    items.map(getNormalizedText),
+  );
+
+  return (items, query) => {
+    const texts = listTexts(items);
+    const [firstWord = '', ...otherWords] = normalizeSearchText(query)
+      .trim()
+      .split(/\s+/);
+    if (firstWord === '') {
+      return items;
+    }
+    return items.filter((_, index) => {
+      const text = texts[index] as string;
+      return (
+        text.includes(firstWord) &&
+        otherWords.every(word => text.includes(word))
       );
+    });
+  };
 }

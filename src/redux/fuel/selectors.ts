@@ -5,8 +5,11 @@ import {
   summariseLossesBySite,
 } from '../../rules/fuelLosses';
 import {
-  getTankStatus,
+  advanceForecast,
+  getForecast,
   needsRefuelSoon,
+  type Forecast,
+  type FuelRecords,
   type TankStatus,
 } from '../../rules/tank';
 import { isFlagged } from '../../rules/validation';
@@ -29,6 +32,12 @@ export interface RefuelNeed {
   tank: TankStatus;
 }
 
+interface SiteForecast {
+  site: Site;
+  records: FuelRecords;
+  forecast: Forecast | undefined;
+}
+
 const KEEP_LAST_RESULT = { memoize: lruMemoize };
 const FLAGGED_KEY = 'flagged';
 
@@ -48,29 +57,56 @@ export const selectValidationQueue = createSelector(
   KEEP_LAST_RESULT,
 );
 
-/** The sites that are about to run out of fuel, most urgent first. */
-export const selectRefuelSoon = createSelector(
+const forecastCache = new WeakMap<Site, SiteForecast>();
+
+/** Returns the site's previous forecast if none of its inputs changed. */
+function getSiteForecast(site: Site, records: FuelRecords): SiteForecast {
+  const cached = forecastCache.get(site);
+  if (
+    cached?.records.fills === records.fills &&
+    cached.records.readings === records.readings &&
+    cached.records.consumption === records.consumption
+  ) {
+    return cached;
+  }
+  const siteForecast = { site, records, forecast: getForecast(site, records) };
+  forecastCache.set(site, siteForecast);
+  return siteForecast;
+}
+
+const selectSiteForecasts = createSelector(
   [
     selectSites,
     (state: RootState) => selectTable(state, 'siteConsumption'),
     createGroupedSelector('fuelFill', fill => fill.siteId),
     createGroupedSelector('powerReading', reading => reading.siteId),
-    selectNow,
   ],
-  (sites, consumptions, fills, readings, nowMs): readonly RefuelNeed[] =>
-    sites
-      .flatMap(site => {
-        const records = {
-          consumption: consumptions.get(site.id),
-          fills: fills.get(site.id) ?? NO_RECORDS,
-          readings: readings.get(site.id) ?? NO_RECORDS,
-        };
-        const tank = getTankStatus(site, records, nowMs);
-        return tank && needsRefuelSoon(tank) ? [{ site, tank }] : [];
-      })
-      .sort(
-        (left, right) => (left.tank.daysLeft ?? 0) - (right.tank.daysLeft ?? 0),
-      ),
+  (sites, consumptions, fills, readings) =>
+    sites.map(site =>
+      getSiteForecast(site, {
+        consumption: consumptions.get(site.id),
+        fills: fills.get(site.id) ?? NO_RECORDS,
+        readings: readings.get(site.id) ?? NO_RECORDS,
+      }),
+    ),
+  KEEP_LAST_RESULT,
+);
+
+/** The sites that are about to run out of fuel, most urgent first. */
+export const selectRefuelSoon = createSelector(
+  [selectSiteForecasts, selectNow],
+  (forecasts, nowMs): readonly RefuelNeed[] => {
+    const needs: RefuelNeed[] = [];
+    for (const { site, forecast } of forecasts) {
+      const tank = advanceForecast(site, forecast, nowMs);
+      if (tank && needsRefuelSoon(tank)) {
+        needs.push({ site, tank });
+      }
+    }
+    return needs.sort(
+      (left, right) => (left.tank.daysLeft ?? 0) - (right.tank.daysLeft ?? 0),
+    );
+  },
   KEEP_LAST_RESULT,
 );
 

@@ -1,7 +1,16 @@
-import { buildAlarm, buildSite, NOW_ISO } from '../../../test/factories';
+import {
+  buildAlarm,
+  buildRegion,
+  buildSite,
+  NOW_ISO,
+} from '../../../test/factories';
 import { startTestApp } from '../../../test/startTestApp';
 import { startSyncScenario } from '../../../test/syncScenario';
-import { selectSiteSummaries, selectSiteSummary } from './selectors';
+import {
+  selectSiteSummaries,
+  selectSiteSummary,
+  selectSiteTodayGetter,
+} from './selectors';
 
 test('open alarms lower health, and cleared ones do not', async () => {
   const app = await startSyncScenario();
@@ -51,4 +60,28 @@ test('a change to one site keeps the summary of a locally edited site', async ()
     true,
     false,
   ]);
+});
+
+test("the date getter gives each site its own region's date", async () => {
+  const region = buildRegion({ timeZone: 'Pacific/Kiritimati' });
+  const sites = [buildSite(), buildSite({ regionId: region.id })];
+  const app = await startTestApp({
+    records: { region: [region], site: sites },
+  });
+
+  const getSiteToday = selectSiteTodayGetter(app.getState());
+
+  expect(sites.map(site => getSiteToday(site.id))).toEqual([
+    '2026-03-02',
+    '2026-03-03',
+  ]);
+});
+
+test('the date getter keeps its identity over a minute tick', async () => {
+  const app = await startTestApp({ records: { site: [buildSite()] } });
+  const previousGetter = selectSiteTodayGetter(app.getState());
+
+  await app.clock.advance(60_000);
+
+  expect(selectSiteTodayGetter(app.getState())).toBe(previousGetter);
 });

@@ -16,6 +16,7 @@ import {
   NO_RECORDS,
   selectRecord,
   selectRecords,
+  selectTable,
 } from '../replica/selectors';
 import type { RootState } from '../rootReducer';
 import { selectNow } from '../syncStatus/selectors';
@@ -126,3 +127,28 @@ export function selectSiteToday(
 ): string {
   return getDateInZone(selectNow(state), selectSiteTimeZone(state, siteId));
 }
+
+const createFixedDateGetter = lruMemoize((date: string) => () => date);
+
+/**
+ * `selectSiteToday` for many sites. While every region is on the same date, the function keeps its
+ * identity, so neither the minute clock nor a site's telemetry invalidates a dependent selector.
+ */
+export const selectSiteTodayGetter = createSelector(
+  [
+    (state: RootState) => selectTable(state, 'site'),
+    (state: RootState) => selectRecords(state, 'region'),
+    (state: RootState) => selectSiteToday(state, null),
+    selectNow,
+  ],
+  (sites, regions, defaultDate, nowMs): ((siteId: string) => string) => {
+    const datesByRegion = new Map(
+      regions.map(({ id, timeZone }) => [id, getDateInZone(nowMs, timeZone)]),
+    );
+    return [...datesByRegion.values()].every(date => date === defaultDate)
+      ? createFixedDateGetter(defaultDate)
+      : siteId =>
+          datesByRegion.get(sites.get(siteId)?.regionId ?? '') ?? defaultDate;
+  },
+  { memoize: lruMemoize },
+);

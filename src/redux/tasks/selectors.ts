@@ -1,22 +1,16 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { getDateInZone } from '../../rules/calendar';
 import { STARTER_TEMPLATES } from '../../rules/starterTemplates';
-import { getTaskState } from '../../rules/tasks';
+import { getTaskState, isTaskFinal } from '../../rules/tasks';
 import type { ScheduledTask, TaskState, TaskView } from '../../types/tasks';
 import {
   compareIgnoringCase,
   compareStrings,
   compareTimestamps,
 } from '../../utils/arrays';
-import {
-  createSortedSelector,
-  selectRecords,
-  selectTable,
-} from '../replica/selectors';
+import { createSortedSelector, selectRecords } from '../replica/selectors';
 import type { RootState } from '../rootReducer';
 import { selectCurrentUser } from '../session/selectors';
-import { selectSiteTimeZone, selectSiteToday } from '../sites/selectors';
-import { selectNow } from '../syncStatus/selectors';
+import { selectSiteToday, selectSiteTodayGetter } from '../sites/selectors';
 
 /** `done` includes cancelled tasks. */
 export type TaskViews = Record<TaskView | 'missed', readonly ScheduledTask[]>;
@@ -35,19 +29,23 @@ function compareEndTimes(left: ScheduledTask, right: ScheduledTask): number {
   );
 }
 
-const selectTasks = createSortedSelector('scheduledTask', compareDueDates);
+/** Tasks that can still be done, by due date; then final ones, latest first. */
+function compareTasks(left: ScheduledTask, right: ScheduledTask): number {
+  const isLeftFinal = isTaskFinal(left);
+  if (isLeftFinal !== isTaskFinal(right)) {
+    return isLeftFinal ? 1 : -1;
+  }
+  return isLeftFinal
+    ? compareEndTimes(right, left)
+    : compareDueDates(left, right);
+}
+
+const selectTasks = createSortedSelector('scheduledTask', compareTasks);
 
 /** The viewer's tasks; a technician's own. Open ones by due date, ended ones latest first. */
 export const selectTaskViews = createSelector(
-  [
-    selectTasks,
-    selectCurrentUser,
-    selectNow,
-    (state: RootState) => selectTable(state, 'site'),
-    (state: RootState) => selectTable(state, 'region'),
-    (state: RootState) => selectSiteTimeZone(state, null),
-  ],
-  (tasks, user, nowMs, sites, regions, defaultTimeZone): TaskViews => {
+  [selectTasks, selectCurrentUser, selectSiteTodayGetter],
+  (tasks, user, getSiteToday): TaskViews => {
     const views: Record<keyof TaskViews, ScheduledTask[]> = {
       overdue: [],
       today: [],
@@ -59,14 +57,11 @@ export const selectTaskViews = createSelector(
       const isOwn =
         task.assigneeId === user?.id || task.submittedBy === user?.id;
       if (isOwn || user?.role === 'supervisor') {
-        const region = regions.get(sites.get(task.siteId)?.regionId ?? '');
-        const today = getDateInZone(nowMs, region?.timeZone ?? defaultTimeZone);
-        const state = getTaskState(task, today);
+        const state = getTaskState(task, getSiteToday(task.siteId));
         views[state === 'cancelled' ? 'done' : state].push(task);
       }
     }
     views.missed.reverse();
-    views.done.sort((left, right) => compareEndTimes(right, left));
     return views;
   },
   { memoize: lruMemoize },
