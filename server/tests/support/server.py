@@ -5,6 +5,7 @@ import subprocess
 import sys
 import time
 from contextlib import contextmanager
+from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
@@ -37,20 +38,40 @@ def is_healthy(url):
         return False
 
 
+@dataclass(frozen=True)
+class ServerProcess:
+    url: str
+    process: subprocess.Popen
+    log_path: Path
+
+    def wait_until_healthy(self):
+        wait_until(lambda: self.process.poll() is not None or is_healthy(self.url))
+        assert self.process.poll() is None, self.log_path.read_text()
+
+
 @contextmanager
-def run_server_process(log_path):
-    """Yield the server's URL."""
+def start_server_process(log_path, environment=None):
+    """Yield a server that may not be listening yet."""
     port = find_free_port()
-    url = f"http://127.0.0.1:{port}"
     with (
         log_path.open("w") as log,
         subprocess.Popen(
-            build_server_command(port), cwd=SERVER_DIRECTORY, stdout=log, stderr=log
+            build_server_command(port),
+            cwd=SERVER_DIRECTORY,
+            env=environment,
+            stdout=log,
+            stderr=log,
         ) as process,
     ):
         try:
-            wait_until(lambda: process.poll() is not None or is_healthy(url))
-            assert process.poll() is None, log_path.read_text()
-            yield url
+            yield ServerProcess(f"http://127.0.0.1:{port}", process, log_path)
         finally:
             process.terminate()
+
+
+@contextmanager
+def run_server_process(log_path):
+    """Yield the server's URL."""
+    with start_server_process(log_path) as server:
+        server.wait_until_healthy()
+        yield server.url
