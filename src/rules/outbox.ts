@@ -11,19 +11,21 @@ export function createOutboxEntry(
   records: RecordReader,
   form: FormContent | null,
 ): OutboxEntry {
-  const { payload, type } = mutation;
+  const { type } = mutation;
   const definition = getMutationDefinition(type);
+  const payload =
+    definition.completePayload?.(mutation.payload, records) ?? mutation.payload;
   const [entity, verb] = type.split('.');
   return {
     id: mutation.id,
     sequence,
-    mutation,
+    mutation: { ...mutation, payload } as Mutation,
     status: 'pending',
     failureReason: null,
     target: { entity: entity as EntityName, id: payload.id },
     createdIds: [
       ...(verb === 'create' ? [payload.id] : []),
-      ...(definition.getCreatedIds?.(payload, records) ?? []),
+      ...(definition.getCreatedIds?.(payload, mutation.id) ?? []),
     ],
     dependencyIds: (definition.getDependencyIds?.(payload) ?? []).filter(
       id => typeof id === 'string',
@@ -87,7 +89,7 @@ export function findHeldEntryIds(
       entry.createdIds.forEach(id => missingRecordIds.delete(id));
       if (
         deferredIds.has(entry.id) ||
-        heldTargetIds.has(entry.target.id) ||
+        dependsOnAny(entry, heldTargetIds) ||
         dependsOnAny(entry, missingRecordIds) ||
         (awaitedPhotoOwnerIds.has(entry.target.id) &&
           getMutationDefinition(entry.mutation.type).awaitsPhotos)

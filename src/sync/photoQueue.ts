@@ -10,7 +10,7 @@ import type { WorkspaceContext } from './context';
 import { Deferrals } from './deferrals';
 import type { PhotoFiles } from './photoFiles';
 import { createWriteError } from './storage';
-import type { WorkStore } from './workStore';
+import { indexById, type WorkStore } from './workStore';
 
 const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
@@ -85,6 +85,18 @@ export class PhotoQueue {
       this.onChange();
     }
     return photo.id;
+  }
+
+  /** Queues the uploaded photos of unfinished work again, for a server that may have lost them. */
+  async requeueUploadedPhotos(): Promise<void> {
+    await this.work.commit(({ outbox }) => ({
+      photos: indexById(
+        outbox.photos
+          .getValues()
+          .filter(photo => photo.status === 'uploaded')
+          .map(photo => ({ ...photo, status: 'pending' as const })),
+      ),
+    }));
   }
 
   /** Rejects if something is left that needs a retry. */

@@ -78,6 +78,18 @@ test('a reset leaves the outbox untouched', async () => {
   expect(app.getStatus().pendingCount).toBe(1);
 });
 
+test('a reset uploads the photos of unfinished work again', async () => {
+  const app = await startSyncScenario();
+  const photoId = await app.addPhoto(app.ticket.id, true);
+  await app.sync();
+  app.api.remove('photo', photoId);
+
+  app.api.rotateEpoch();
+  await app.sync();
+
+  expect(app.api.getRecord('photo', photoId)).toBeDefined();
+});
+
 test('a captive portal leaves the replica intact and shows as offline', async () => {
   const app = await startSyncScenario();
   app.api.failRequests('/changes', 'captivePortal');

@@ -20,7 +20,8 @@ const MAX_PRECISE_ROUND_TRIP_MS = 10 * SECOND_MS;
 export interface PullListeners {
   /** Called for each new unread notification, except in the first download. */
   onNotification(notification: Notification): void;
-  onReset(): void;
+  /** Called once the acknowledged entries are pending again. A rejection repeats the reset. */
+  onReset(): Promise<void>;
 }
 
 /** Keeps the replica current with `GET /changes`. */
@@ -93,15 +94,15 @@ export class Puller {
   /** A restored database may have lost acknowledged mutations, so they are sent again. */
   private async resetReplica(): Promise<void> {
     const { dispatch, storage } = this.context;
-    this.checkpoint = null;
     const ids = [
       ...this.listEntryIds('acknowledged'),
       ...this.listEntryIds('confirmed'),
     ];
     dispatch(entryStatusChanged({ ids, status: 'pending' }));
+    await this.listeners.onReset();
+    this.checkpoint = null;
     dispatch(syncStatusChanged({ hasDownloaded: false }));
     dispatch(replicaCleared());
-    this.listeners.onReset();
     await storage.deleteCheckpoint();
   }
 

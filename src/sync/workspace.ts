@@ -93,7 +93,11 @@ export async function openWorkspace(
   const work = new WorkStore(context, files);
   const puller = new Puller(context, files, checkpoint, {
     onNotification: options.onNotification,
-    onReset: () => engine.requestSend(),
+    async onReset() {
+      await photos.requeueUploadedPhotos();
+      engine.requestSend();
+      engine.requestUpload();
+    },
   });
   const runner = new OutboxRunner(context, work, () => {
     engine.requestUpload();

@@ -4,7 +4,7 @@ import pytest
 
 
 @pytest.fixture
-def reading_id(technician, site):
+def reading_id(supervisor, technician, site):
     """A reading that the technician's replica already holds."""
     reading = {"id": uuid4(), "siteId": site["id"], "gridKwh": 12}
     technician.apply("powerReading.create", reading)

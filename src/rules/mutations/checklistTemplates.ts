@@ -94,6 +94,7 @@ export const checklistTemplateMutations: EntityMutationDefinitions<'checklistTem
         return putTemplateWithVersion(nextTemplate, at);
       },
       describe: createDescriber('Edit'),
+      getCreatedIds: ({ items }, mutationId) => (items ? [mutationId] : []),
     },
 
     'checklistTemplate.archive': {

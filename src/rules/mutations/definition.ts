@@ -31,12 +31,14 @@ export interface MutationDefinition<T extends MutationType> {
    * is idempotent, because the replica may already contain the effect.
    */
   reduce(payload: PayloadOf<T>, context: ReducerContext): RecordChange[];
+  /** Adds what the device derives from its records. Called once, before the mutation is stored. */
+  completePayload?(payload: PayloadOf<T>, records: RecordReader): PayloadOf<T>;
   /** Words for the sync queue. Called once, before the effect is applied. */
   describe(payload: PayloadOf<T>, records: RecordReader): MutationDescription;
   /** Records other than the target that must exist on the server first. */
   getDependencyIds?(payload: PayloadOf<T>): (string | null | undefined)[];
   /** Records that the mutation creates besides the target of a `create`. */
-  getCreatedIds?(payload: PayloadOf<T>, records: RecordReader): string[];
+  getCreatedIds?(payload: PayloadOf<T>, mutationId: string): string[];
   getPhotoIds?(payload: PayloadOf<T>): string[];
   /** True if it is sent only after the earlier photos of its target have arrived. */
   awaitsPhotos?: boolean;

@@ -8,7 +8,7 @@ import { siteMutations } from './sites';
 import { taskMutations } from './tasks';
 import { ticketMutations } from './tickets';
 
-const definitions: Partial<MutationDefinitions> = {
+const definitions: MutationDefinitions = {
   ...accountMutations,
   ...alarmMutations,
   ...assetMutations,
@@ -21,9 +21,5 @@ const definitions: Partial<MutationDefinitions> = {
 export function getMutationDefinition(
   type: MutationType,
 ): MutationDefinition<MutationType> {
-  const definition = definitions[type];
-  if (definition === undefined) {
-    throw new Error(`No definition for mutation type=${type}`);
-  }
-  return definition as MutationDefinition<MutationType>;
+  return definitions[type] as MutationDefinition<MutationType>;
 }

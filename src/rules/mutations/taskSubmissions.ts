@@ -72,10 +72,12 @@ function stampAuditedAssets(
 function completeTask(
   task: ScheduledTask,
   submission: TaskSubmission,
+  { successor: predictedSuccessor = getPendingSuccessor(task) }: SubmitPayload,
   records: RecordReader,
 ): RecordChange[] {
   const { submittedAt } = submission;
-  const successor = getPendingSuccessor(task);
+  // If the plan has changed since, the server still accepts work on the payload's occurrence.
+  const successor = task.successorId === null ? predictedSuccessor : null;
   const values = Object.entries(submission.answers).map(
     ([itemId, { value }]) => [itemId, value],
   );
@@ -142,6 +144,8 @@ export function reduceSubmission(
   return [
     ...putRecord('taskSubmission', submission),
     ...stampAuditedAssets(submission, records),
-    ...(isTaskFinal(task) ? [] : completeTask(task, submission, records)),
+    ...(isTaskFinal(task)
+      ? []
+      : completeTask(task, submission, payload, records)),
   ];
 }

@@ -119,6 +119,7 @@ export const taskMutations: EntityMutationDefinitions<
       });
     },
     describe: createDescriber('Start'),
+    getDependencyIds: ({ templateVersionId }) => [templateVersionId],
   },
 
   'scheduledTask.submit': {
@@ -126,10 +127,11 @@ export const taskMutations: EntityMutationDefinitions<
     describe: createDescriber('Submit'),
     getDependencyIds: ({ audit }) =>
       audit?.assets.map(check => check.assetId) ?? [],
-    getCreatedIds({ id }, records) {
-      const successor = getPendingSuccessor(records.get('scheduledTask', id));
-      return successor ? [successor.id] : [];
-    },
+    completePayload: (payload, records) => ({
+      ...payload,
+      successor: getPendingSuccessor(records.get('scheduledTask', payload.id)),
+    }),
+    getCreatedIds: ({ successor }) => (successor ? [successor.id] : []),
     getPhotoIds: listAnswerPhotoIds,
   },
 };
