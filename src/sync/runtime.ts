@@ -36,6 +36,8 @@ export interface AppRuntime<S extends SyncServices = SyncServices> {
   startSession(login: LoginResponse): Promise<void>;
   changePassword(currentPassword: string, newPassword: string): Promise<void>;
   signOut(): Promise<void>;
+  /** Replaces the replica with a new download, and keeps unsent work. Rejects while offline. */
+  downloadAgain(): Promise<void>;
   /** Throws if nobody is signed in. */
   getWorkspace(): Workspace;
   /** Sends, uploads and pulls now, and resolves when idle. Never rejects. */
@@ -179,6 +181,7 @@ export function createAppRuntime<S extends SyncServices>(
     changePassword: (currentPassword, newPassword) =>
       sessions.changePassword(currentPassword, newPassword),
     signOut: () => sessions.signOut(),
+    downloadAgain: () => sessions.downloadAgain(),
 
     getWorkspace() {
       if (sessions.workspace === null) {

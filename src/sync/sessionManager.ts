@@ -82,6 +82,21 @@ export class SessionManager {
     });
   }
 
+  /**
+   * Replaces the replica with a new download. The outbox and drafts stay. Rejects, and deletes
+   * nothing, if the server cannot be reached.
+   */
+  async downloadAgain(): Promise<void> {
+    await this.api.request(http => http.GET('/health'));
+    await this.enqueue(async () => {
+      const scopeId = this.workspace?.scopeId;
+      this.closeWorkspace();
+      if (scopeId !== undefined) {
+        await new UserStorage(this.options.storage, scopeId).deleteCheckpoint();
+      }
+    }).finally(() => this.restore());
+  }
+
   async setServerUrl(address: string): Promise<void> {
     const { allowsCleartextServer } = this.options.services;
     const serverUrl = normalizeServerUrl(address, allowsCleartextServer);

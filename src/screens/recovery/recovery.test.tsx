@@ -1,5 +1,5 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { buildSite, buildTicket } from '../../../test/factories';
+import { buildSite, buildTicket, SUPERVISOR } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import { startTestApp, type TestApp } from '../../../test/startTestApp';
 import { RuntimeProvider } from '../../hooks/RuntimeProvider';
@@ -30,12 +30,10 @@ describe('a render error', () => {
   async function renderErrorWithQueuedChange() {
     const app = await startTestApp({ records: { site: [site] } });
     await app.setOnline(false);
-    await app.runtime
-      .getWorkspace()
-      .outbox.submit({
-        type: 'site.update',
-        payload: { id: site.id, name: 'Mill Road' },
-      });
+    await app.runtime.getWorkspace().outbox.submit({
+      type: 'site.update',
+      payload: { id: site.id, name: 'Mill Road' },
+    });
     render(buildTree(app));
     // React logs each error that a boundary catches.
     const consoleError = jest.spyOn(console, 'error').mockImplementation();
@@ -62,6 +60,56 @@ describe('a render error', () => {
     expect(
       await screen.findByText('Offline · 1 change saved on this phone'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('a stored record that makes Home throw', () => {
+  let consoleError;
+
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => consoleError.mockRestore());
+
+  async function renderWithCorruptUser() {
+    const app = await startTestApp({ records: { site: [site] } });
+    const { values } = app.services.storage;
+    const key = [...values.keys()].find(name =>
+      name.endsWith(`/user/${SUPERVISOR.id}`),
+    );
+    values.set(key, JSON.stringify({ ...SUPERVISOR, name: null }));
+    await app.restart();
+    render(buildTree(app));
+    await act(() => app.waitUntilIdle());
+    return app;
+  }
+
+  it('is replaced by a new download, which keeps the outbox', async () => {
+    const app = await renderWithCorruptUser();
+    app.api.failRequests('/sync', 503, 10);
+    await act(() =>
+      app.runtime.getWorkspace().outbox.submit({
+        type: 'site.update',
+        payload: { id: site.id, name: 'Mill Road' },
+      }),
+    );
+
+    await userEvent.press(await findButton('Download data again'));
+
+    expect(await screen.findByText('Open alarms')).toBeOnTheScreen();
+    expect(app.getState().outbox.entries).toHaveLength(1);
+  });
+
+  it('is kept, with all other data, while the server is unreachable', async () => {
+    const app = await renderWithCorruptUser();
+    await act(() => app.setOnline(false));
+
+    await userEvent.press(await findButton('Download data again'));
+
+    expect(
+      await screen.findByText(/^Can't reach the server/),
+    ).toBeOnTheScreen();
+    expect(app.getState().syncStatus.hasDownloaded).toBe(true);
   });
 });
 
