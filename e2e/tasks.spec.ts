@@ -198,6 +198,34 @@ test('a template edited during an offline run does not fail the submission', asy
   await expect.poll(() => api.listRecords('photo')).toHaveLength(1);
 });
 
+test('an unregistered asset that was half entered survives a restart', async ({
+  organisation,
+  openPhone,
+}) => {
+  const { technician } = await arrangeTask(organisation, {
+    name: 'Site audit',
+    type: 'audit',
+    items: buildYesNoItems(1),
+  });
+  const phone = await openPhone(technician);
+  const { page } = phone;
+  await openTask(page, 'Site audit');
+  await pressButton(page, 'Start');
+  await pressButton(page, 'Add an unregistered asset');
+  await page.getByRole('textbox', { name: 'Serial' }).fill('AN-4');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+
+  await phone.restart();
+
+  await openTask(page, 'Site audit');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Finish adding the asset');
+  await expect(page.getByRole('textbox', { name: 'Serial' })).toHaveValue(
+    'AN-4',
+  );
+});
+
 test('an audit stamps its assets and shows its result to the supervisor', async ({
   organisation,
   openPhone,
@@ -247,7 +275,7 @@ test('an audit stamps its assets and shows its result to the supervisor', async 
   const { page: supervisorPage } = await openPhone(organisation.admin);
   await openTask(supervisorPage, 'Site audit', 'Done');
   await expect(supervisorPage.getByText('2 of 4 verified')).toBeVisible();
-  await expect(supervisorPage.getByText('5,112 h').first()).toBeVisible();
+  await expect(supervisorPage.getByText('5,112 h')).toBeVisible();
   await expect(
     supervisorPage.getByText('This serial is also registered at TWR-0900'),
   ).toBeVisible();

@@ -7,3 +7,11 @@ export function formatAssetLabel({
 }: Pick<Asset, 'type' | 'serial'>): string {
   return serial === '' ? type : `${type} · ${serial}`;
 }
+
+/** "Huawei · RX-2041": what is printed on the asset's nameplate. */
+export function formatNameplate({
+  make,
+  serial,
+}: Pick<Asset, 'make' | 'serial'>): string {
+  return [make, serial || 'No serial'].filter(Boolean).join(' · ');
+}

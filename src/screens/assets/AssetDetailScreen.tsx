@@ -7,7 +7,6 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { useIsSupervisor } from '../../hooks/useSession';
 import type { Asset } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
-import { formatAssetLabel } from '../../utils/formatAsset';
 import { AlarmHistory } from '../alarms/components/AlarmHistory';
 import { TicketHistory } from '../tickets/components/TicketHistory';
 import { AssetHistory } from './components/AssetHistory';
@@ -50,7 +49,7 @@ export function AssetDetailScreen({
     <StackPage
       {...refresh}
       title="Asset"
-      subtitle={formatAssetLabel(asset)}
+      subtitle={asset.type}
       onBack={navigation.goBack}
       trailing={isSupervisor && <AssetMenu asset={asset} />}
       actions={

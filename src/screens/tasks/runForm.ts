@@ -12,6 +12,7 @@ import type {
   ChecklistAnswerInput,
   ChecklistItem,
 } from '../../types/tasks';
+import { assetSchema } from '../assets/assetForm';
 
 const MAX_ANSWER_MAGNITUDE = 1e12;
 
@@ -23,12 +24,30 @@ export interface AnswerDraft {
   photoIds: string[];
 }
 
+export const unregisteredAssetSchema = assetSchema.pick({
+  category: true,
+  type: true,
+  make: true,
+  serial: true,
+});
+
+export type UnregisteredAsset = z.input<typeof unregisteredAssetSchema>;
+
+export const EMPTY_UNREGISTERED_ASSET: UnregisteredAsset = {
+  category: 'active',
+  type: '',
+  make: '',
+  serial: '',
+};
+
 export interface RunInput {
   /** By item index: an item id may contain characters that a field path cannot. */
   answers: AnswerDraft[];
   assetResults: Partial<Record<string, AuditResult>>;
   fuelLevelPct: string;
   hourMeter: string;
+  /** Saved with the draft, but sent by its own sheet. */
+  unregisteredAsset: UnregisteredAsset;
 }
 
 export interface RunOutput {
@@ -59,6 +78,7 @@ export function buildEmptyRun(items: readonly ChecklistItem[]): RunInput {
     assetResults: {},
     fuelLevelPct: '',
     hourMeter: '',
+    unregisteredAsset: { ...EMPTY_UNREGISTERED_ASSET },
   };
 }
 
@@ -135,10 +155,13 @@ export function createRunSchema(
         'Enter the generator hour meter',
         MAX_HOUR_METER,
       ),
+      unregisteredAsset: z.custom<UnregisteredAsset>(),
     })
-    .transform(({ answers, assetResults, ...readings }) => ({
+    .transform(({ answers, assetResults, fuelLevelPct, hourMeter }) => ({
       answers,
-      audit: auditScope ? { ...readings, assets: assetResults } : undefined,
+      audit: auditScope
+        ? { fuelLevelPct, hourMeter, assets: assetResults }
+        : undefined,
     }));
 }
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useRelatedRecords } from '../../hooks/useRecords';
+import { compareAssets } from '../../rules/assets';
 import type { Site } from '../../types/records';
 import type { ScheduledTask } from '../../types/tasks';
-import { compareIgnoringCase } from '../../utils/arrays';
 import type { AuditScope } from './runForm';
 
 /** Null unless `task` is an audit. */
@@ -16,11 +16,7 @@ export function useAuditScope(
   return useMemo(() => {
     const assetIds = assets
       .filter(asset => asset.status !== 'removed')
-      .sort(
-        (left, right) =>
-          compareIgnoringCase(left.type, right.type) ||
-          compareIgnoringCase(left.serial, right.serial),
-      )
+      .sort(compareAssets)
       .map(asset => asset.id);
     return isAudit ? { assetIds, hasTank } : null;
   }, [assets, isAudit, hasTank]);

@@ -14,7 +14,7 @@ import {
 import { useSiteOptions } from '../../../hooks/useSiteOptions';
 import { useSites } from '../../../hooks/useSites';
 import type { Asset } from '../../../types/records';
-import { formatAssetLabel } from '../../../utils/formatAsset';
+import { formatAssetLabel, formatNameplate } from '../../../utils/formatAsset';
 import { useAssetActions } from '../useAssetActions';
 
 /** A supervisor's actions on an asset. */
@@ -73,7 +73,8 @@ export function AssetMenu({ asset }: { asset: Asset }) {
       />
       <ActionSheet
         visible={isMenuOpen}
-        title={formatAssetLabel(asset)}
+        title={asset.type}
+        subtitle={formatNameplate(asset)}
         actions={actions}
         onClose={() => setIsMenuOpen(false)}
       />

@@ -4,8 +4,8 @@ import { RecordSyncStatus } from '../../../components/sync/RecordSyncStatus';
 import { IconTile, ListRow, Text } from '../../../components/ui';
 import { useRecord } from '../../../hooks/useRecords';
 import type { Asset } from '../../../types/records';
+import { formatNameplate } from '../../../utils/formatAsset';
 import { formatSiteLabel } from '../../../utils/formatSite';
-import { formatNameplate } from '../../tasks/auditResults';
 import { CATEGORY_ICONS } from '../assetDisplay';
 import { AssetStatusPill } from './AssetStatusPill';
 

@@ -14,13 +14,9 @@ import type { DraftForm } from '../../../hooks/useDraftForm';
 import { useRecord } from '../../../hooks/useRecords';
 import { useLocalSerialMatches } from '../../../hooks/useSerialMatches';
 import type { Site } from '../../../types/records';
-import { formatAssetLabel } from '../../../utils/formatAsset';
+import { formatAssetLabel, formatNameplate } from '../../../utils/formatAsset';
 import { formatCount, formatLitres } from '../../../utils/formatText';
-import {
-  AUDIT_RESULTS,
-  formatDuplicateWarning,
-  formatNameplate,
-} from '../auditResults';
+import { AUDIT_RESULTS, formatDuplicateWarning } from '../auditResults';
 import type { AuditScope, RunInput, RunOutput } from '../runForm';
 import { UnregisteredAssetSheet } from './UnregisteredAssetSheet';
 
@@ -65,6 +61,38 @@ function AssetCheckCard({
   );
 }
 
+function AddAssetButton({ form, siteId }: { form: RunForm; siteId: string }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { field } = useController({
+    control: form.control,
+    name: 'unregisteredAsset',
+  });
+  const { type, make, serial } = field.value;
+  const hasInput = [type, make, serial].some(text => text !== '');
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={
+          hasInput ? 'Finish adding the asset' : 'Add an unregistered asset'
+        }
+        onPress={() => setIsOpen(true)}
+      />
+      <UnregisteredAssetSheet
+        visible={isOpen}
+        siteId={siteId}
+        initialInput={field.value}
+        onInputChange={field.onChange}
+        onAdded={assetId =>
+          form.setValue(`assetResults.${assetId}`, 'verified')
+        }
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
 interface AuditFieldsProps {
   form: RunForm;
   site: Site;
@@ -74,7 +102,6 @@ interface AuditFieldsProps {
 /** Shows no sensor or earlier value, so that the readings are independent of them. */
 export function AuditFields({ form, site, scope }: AuditFieldsProps) {
   const { control } = form;
-  const [isAddingAsset, setIsAddingAsset] = useState(false);
   return (
     <>
       {scope.hasTank && (
@@ -109,20 +136,7 @@ export function AuditFields({ form, site, scope }: AuditFieldsProps) {
       {scope.assetIds.map(assetId => (
         <AssetCheckCard key={assetId} assetId={assetId} control={control} />
       ))}
-      <Button
-        variant="secondary"
-        icon={Plus}
-        label="Add an unregistered asset"
-        onPress={() => setIsAddingAsset(true)}
-      />
-      <UnregisteredAssetSheet
-        visible={isAddingAsset}
-        siteId={site.id}
-        onAdded={assetId =>
-          form.setValue(`assetResults.${assetId}`, 'verified')
-        }
-        onClose={() => setIsAddingAsset(false)}
-      />
+      <AddAssetButton form={form} siteId={site.id} />
     </>
   );
 }
