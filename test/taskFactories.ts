@@ -4,6 +4,7 @@ import type {
   ChecklistTemplate,
   ChecklistVersion,
   ScheduledTask,
+  TaskSubmission,
 } from '../src/types/tasks';
 import { createId } from '../src/utils/ids';
 import { buildSite, NOW_ISO, ORGANISATION, TECHNICIAN } from './factories';
@@ -63,6 +64,33 @@ export function buildTask(
     ...overrides,
   };
   return { ...buildScheduledTask(plan, NOW_ISO), ...overrides };
+}
+
+/** Made at the site by TECHNICIAN, with the first version of the task's checklist. */
+export function buildSubmission(
+  task: ScheduledTask,
+  overrides: Partial<TaskSubmission> = {},
+): TaskSubmission {
+  return {
+    id: createId(),
+    siteId: task.siteId,
+    taskId: task.id,
+    userId: TECHNICIAN.id,
+    templateVersionId: task.templateId,
+    answers: {},
+    photoIds: [],
+    audit: null,
+    startedAt: null,
+    startLat: null,
+    startLng: null,
+    startDistanceM: null,
+    submittedAt: NOW_ISO,
+    lat: 6.6018,
+    lng: 3.3515,
+    distanceM: 0,
+    isLocationMocked: false,
+    ...overrides,
+  };
 }
 
 /** A site with one task, and the records that seed them. */

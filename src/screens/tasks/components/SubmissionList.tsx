@@ -10,9 +10,9 @@ import type { ScheduledTask, TaskSubmission } from '../../../types/tasks';
 import { compareTimestamps } from '../../../utils/arrays';
 import { formatCount, formatDistance } from '../../../utils/formatText';
 import { formatDuration } from '../../../utils/formatTime';
-import { AuditLedger } from '../../fuel/components/AuditLedger';
 import { AnswerRow } from './AnswerRow';
-import { AuditedAssets, AuditReadings } from './AuditResult';
+import { AuditFuel } from './AuditFuel';
+import { AuditedAssets } from './AuditResult';
 import { VisitEvent } from './VisitEvent';
 
 interface SubmissionProps {
@@ -125,8 +125,7 @@ export function SubmissionList({ task, submissions }: SubmissionListProps) {
             : 'Visit'
         }
       />
-      {submission.audit && <AuditReadings audit={submission.audit} />}
-      {submission.audit && index === 0 && <AuditLedger taskId={task.id} />}
+      <AuditFuel submission={submission} />
       {submission.audit && <AuditedAssets audit={submission.audit} />}
       <Answers task={task} submission={submission} />
     </Fragment>
