@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { NOW_ISO, TECHNICIAN } from '../../../test/factories';
+import { buildTicket, NOW_ISO, TECHNICIAN } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import {
   buildChecklistItem,
@@ -44,11 +44,25 @@ test('a "No" offers a prefilled ticket', async () => {
   ]);
   await user.press(screen.getByRole('radio', { name: 'No' }));
 
-  await user.press(screen.getByRole('button', { name: /Raise a ticket/ }));
+  await user.press(screen.getByRole('button', { name: /Raise ticket/ }));
 
   expect(
     await screen.findByDisplayValue('Failed check: Belts are tight'),
   ).toBeOnTheScreen();
+});
+
+test('a "No" that already has an open ticket links to it', async () => {
+  const { app, user, task } = await startRun([
+    buildChecklistItem({ label: 'Belts are tight' }),
+  ]);
+  const title = 'Failed check: Belts are tight';
+  app.api.put('ticket', buildTicket({ siteId: task.siteId, title }));
+  await act(() => app.sync());
+  await user.press(screen.getByRole('radio', { name: 'No' }));
+
+  await user.press(screen.getByRole('button', { name: /View open ticket/ }));
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
 test('a gallery photo uploads during the run when the camera is denied', async () => {

@@ -12,6 +12,7 @@ import {
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFieldLocation } from '../../hooks/useFieldLocation';
 import { useRecord } from '../../hooks/useRecords';
+import { useCurrentUser } from '../../hooks/useSession';
 import { getRunFormKey } from '../../hooks/useStartTask';
 import { useTaskName } from '../../hooks/useTaskName';
 import type { MutationInput } from '../../types/mutations';
@@ -44,6 +45,7 @@ function ChecklistRun({
   navigation,
 }: ChecklistRunProps) {
   const showToast = useToast();
+  const user = useCurrentUser();
   const taskName = useTaskName(task);
   const auditScope = useAuditScope(task, site);
   const location = useFieldLocation();
@@ -100,7 +102,7 @@ function ChecklistRun({
     <StackPage
       title={taskName}
       subtitle={
-        task.startedAt
+        task.startedAt && task.startedBy === user.id
           ? `${site.code} · started ${formatTime(task.startedAt)}`
           : site.code
       }

@@ -5,12 +5,19 @@ import { useState } from 'react';
 import { LocationNotice } from '../../components/LocationNotice';
 import { MissingRecordPage } from '../../components/MissingRecordPage';
 import { RecordSyncNotice } from '../../components/sync/RecordSyncStatus';
-import { Button, Card, Notice, StackPage, useToast } from '../../components/ui';
+import {
+  Button,
+  Card,
+  Notice,
+  StackPage,
+  useConfirm,
+  useToast,
+} from '../../components/ui';
 import { useDirections } from '../../components/useDirections';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRecord, useRelatedRecords } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useIsSupervisor } from '../../hooks/useSession';
+import { useCurrentUser, useIsSupervisor } from '../../hooks/useSession';
 import { useStartTask } from '../../hooks/useStartTask';
 import { selectTaskState } from '../../redux/tasks/selectors';
 import { isTaskFinal, TASK_TYPE_LABELS } from '../../rules/tasks';
@@ -33,13 +40,35 @@ function TaskDetail({ task, onBack }: TaskDetailProps) {
   const submissions = useRelatedRecords('taskSubmission', 'taskId', task.id);
   const taskState = useAppSelector(state => selectTaskState(state, task));
   const canManage = useIsSupervisor() && !isTaskFinal(task);
+  const assignee = useRecord('user', task.assigneeId);
+  const user = useCurrentUser();
   const starter = useStartTask(task);
+  const confirm = useConfirm();
   const showToast = useToast();
   const refresh = useRefresh();
   const openDirections = useDirections(site);
   const [isAssigning, setIsAssigning] = useState(false);
 
+  /** A start cannot be undone, and exempts the task from being missed. */
+  async function confirmStart(): Promise<boolean> {
+    if (
+      starter.isStarted ||
+      assignee === undefined ||
+      assignee.id === user.id
+    ) {
+      return true;
+    }
+    return confirm({
+      title: 'Do this task yourself?',
+      message: `It is assigned to ${assignee.name}. Starting records your position and the time.`,
+      confirmLabel: 'Start task',
+    });
+  }
+
   async function startTask(): Promise<void> {
+    if (!(await confirmStart())) {
+      return;
+    }
     // A failed fix is shown by `LocationNotice`, with its remedies.
     if (starter.isStarted || (await starter.location.getPosition()) !== null) {
       const result = await starter.start();

@@ -58,10 +58,12 @@ export function TaskScheduleScreen({
   const templateField = useController({ control, name: 'templateId' });
 
   function selectTemplate(nextTemplateId: string): void {
-    templateField.field.onChange(nextTemplateId);
     if (auditTemplateIds.has(nextTemplateId)) {
       form.setValue('type', 'audit');
+    } else if (auditTemplateIds.has(templateField.field.value ?? '')) {
+      form.setValue('type', 'pm');
     }
+    templateField.field.onChange(nextTemplateId);
   }
 
   function buildMutations({
@@ -128,6 +130,7 @@ export function TaskScheduleScreen({
           error={templateField.fieldState.error?.message}
           onChange={selectTemplate}
           label="Checklist"
+          required
           placeholder="Choose a checklist"
           searchPlaceholder="Search checklists"
           emptyMessage="No checklists yet"

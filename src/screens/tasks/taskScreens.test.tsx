@@ -6,7 +6,12 @@ import {
   TECHNICIAN,
 } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
-import { buildTask, buildTaskScenario } from '../../../test/taskFactories';
+import {
+  buildChecklistItem,
+  buildTask,
+  buildTaskScenario,
+  buildTemplate,
+} from '../../../test/taskFactories';
 
 const TASKS_TAB = { name: 'Tabs', params: { screen: 'Tasks' } };
 const OTHER_TECHNICIAN = buildUser({ name: 'Tunde Okafor' });
@@ -37,6 +42,30 @@ test("a technician's list counts only their own tasks", async () => {
   expect(screen.queryByRole('button', { name: 'Schedule' })).toBeNull();
 });
 
+test('the list counts the failed checks of a done task', async () => {
+  const { template, task, records } = buildTaskScenario([
+    buildChecklistItem({ id: 'belts' }),
+    buildChecklistItem({ id: 'oil' }),
+  ]);
+  const doneTask = {
+    ...task,
+    status: 'done',
+    endedAt: NOW_ISO,
+    templateVersionId: template.versionId,
+    answers: { belts: false, oil: true },
+  } as const;
+
+  await renderApp({
+    records: { ...records, scheduledTask: [doneTask] },
+    route: {
+      name: 'Tabs',
+      params: { screen: 'Tasks', params: { view: 'done' } },
+    },
+  });
+
+  expect(await screen.findByText('1 check failed')).toBeOnTheScreen();
+});
+
 test("a technician cannot start a colleague's task", async () => {
   const { task, records } = buildTaskScenario(undefined, {
     assigneeId: OTHER_TECHNICIAN.id,
@@ -52,6 +81,17 @@ test("a technician cannot start a colleague's task", async () => {
     await screen.findByRole('button', { name: 'Directions' }),
   ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+});
+
+test("a supervisor confirms before starting a technician's task", async () => {
+  const { task, records } = buildTaskScenario();
+  const { user } = await renderApp({ records, route: getDetailRoute(task.id) });
+  await user.press(await screen.findByRole('button', { name: 'Start' }));
+  await screen.findByText('Do this task yourself?');
+
+  await user.press(screen.getByRole('button', { name: 'Start task' }));
+
+  expect(await screen.findByText('0 of 1 answered')).toBeOnTheScreen();
 });
 
 test("scheduling a region gives each task to its site's technician", async () => {
@@ -90,6 +130,39 @@ test('choosing a checklist that audits use selects the audit type', async () => 
   await user.press(screen.getByRole('radio', { name: /Generator service/ }));
 
   expect(await screen.findByRole('radio', { name: 'Audit' })).toBeChecked();
+});
+
+test('replacing an audit checklist with another selects maintenance again', async () => {
+  const { records } = buildTaskScenario();
+  const auditTemplate = buildTemplate({ name: 'Site audit' });
+  const { user } = await renderApp({
+    records: {
+      ...records,
+      checklistTemplate: [...records.checklistTemplate, auditTemplate],
+    },
+    route: { name: 'TaskSchedule', params: { templateId: auditTemplate.id } },
+  });
+  await user.press(await screen.findByRole('button', { name: 'Checklist' }));
+
+  await user.press(screen.getByRole('radio', { name: /Generator service/ }));
+
+  expect(
+    await screen.findByRole('radio', { name: 'Preventive maintenance' }),
+  ).toBeChecked();
+});
+
+test('a missed task given to the same technician is due today', async () => {
+  const { task, records } = buildTaskScenario(undefined, {
+    status: 'missed',
+    dueOn: '2026-02-20',
+    endedAt: NOW_ISO,
+  });
+  const { user } = await renderApp({ records, route: getDetailRoute(task.id) });
+  await user.press(await screen.findByRole('button', { name: 'Reassign' }));
+
+  await user.press(screen.getByRole('radio', { name: /Musa Bello/ }));
+
+  expect(await screen.findByText('Today')).toBeOnTheScreen();
 });
 
 test('reassigning a missed task makes it due today', async () => {

@@ -1,9 +1,11 @@
 import { OptionSheet, useToast } from '../../../components/ui';
 import { useAssigneeOptions } from '../../../hooks/useAssigneeOptions';
 import { useSiteToday } from '../../../hooks/useNow';
+import { useRecord } from '../../../hooks/useRecords';
 import { useSubmitMutation } from '../../../hooks/useSubmitMutation';
 import { getTaskState } from '../../../rules/tasks';
 import type { ScheduledTask } from '../../../types/tasks';
+import { formatSiteCode } from '../../../utils/formatSite';
 
 interface AssignTaskSheetProps {
   /** Null hides the sheet. */
@@ -15,11 +17,13 @@ export function AssignTaskSheet({ task, onClose }: AssignTaskSheetProps) {
   const showToast = useToast();
   const { submit } = useSubmitMutation();
   const options = useAssigneeOptions(task?.siteId);
+  const site = useRecord('site', task?.siteId);
+  const template = useRecord('checklistTemplate', task?.templateId);
   const today = useSiteToday(task?.siteId);
   const isMissed = task !== null && getTaskState(task, today) === 'missed';
 
   async function assignTask(assigneeId: string | null): Promise<void> {
-    if (task === null || assigneeId === task.assigneeId) {
+    if (task === null || (assigneeId === task.assigneeId && !isMissed)) {
       return;
     }
     const result = await submit({
@@ -41,7 +45,7 @@ export function AssignTaskSheet({ task, onClose }: AssignTaskSheetProps) {
     }
     return task?.status === 'in_progress'
       ? 'Work has started. A new technician starts again.'
-      : undefined;
+      : template && `${template.name} at ${formatSiteCode(site)}`;
   }
 
   return (

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { Button, Row } from '../../../components/ui';
+import { useRelatedRecords } from '../../../hooks/useRecords';
 import { useTaskName } from '../../../hooks/useTaskName';
+import { isTicketOpen } from '../../../rules/tickets';
 import type {
   ChecklistAnswerInput,
   ChecklistItem,
@@ -15,27 +17,36 @@ interface RaiseTicketButtonProps {
   answer: ChecklistAnswerInput;
 }
 
-/** Opens a ticket that is prefilled from a failed item. */
+/** Prefills a ticket from a failed item, or links to the site's open ticket with that title. */
 export function RaiseTicketButton({
   task,
   item,
   answer,
 }: RaiseTicketButtonProps) {
   const navigation = useNavigation();
-  const taskName = useTaskName(task);
+  const prefill = describeFailedItem(useTaskName(task), item, answer);
+  const siteTickets = useRelatedRecords('ticket', 'siteId', task.siteId);
+  const existingTicket = siteTickets.find(
+    ticket => isTicketOpen(ticket) && ticket.title === prefill.title,
+  );
+  const label = existingTicket ? 'View open ticket' : 'Raise ticket';
+
+  function openTicket(): void {
+    if (existingTicket) {
+      navigation.navigate('TicketDetail', { ticketId: existingTicket.id });
+    } else {
+      navigation.navigate('TicketCreate', { siteId: task.siteId, ...prefill });
+    }
+  }
+
   return (
     <Row>
       <Button
         variant="link"
         icon={Ticket}
-        label="Raise a ticket"
-        accessibilityLabel={`Raise a ticket: ${item.label}`}
-        onPress={() =>
-          navigation.navigate('TicketCreate', {
-            siteId: task.siteId,
-            ...describeFailedItem(taskName, item, answer),
-          })
-        }
+        label={label}
+        accessibilityLabel={`${label}: ${item.label}`}
+        onPress={openTicket}
       />
     </Row>
   );

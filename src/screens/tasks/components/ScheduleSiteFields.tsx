@@ -94,6 +94,7 @@ export function ScheduleSiteFields() {
           control={control}
           name="siteIds"
           label="Sites"
+          required
           options={siteOptions}
           placeholder="Choose one or more sites"
           searchPlaceholder="Search by code or name"

@@ -6,6 +6,7 @@ import { useRecord } from '../../../hooks/useRecords';
 import { useTaskName } from '../../../hooks/useTaskName';
 import type { ScheduledTask } from '../../../types/tasks';
 import { formatSiteLabel } from '../../../utils/formatSite';
+import { FailedCheckStatus } from './FailedCheckStatus';
 import { TaskIcon, TaskStatePill } from './TaskBadges';
 import { TaskPlanGrid } from './TaskPlanGrid';
 
@@ -38,6 +39,7 @@ export const TaskCard = memo(function TaskCardContent({
           </Text>
         </Column>
       </Row>
+      <FailedCheckStatus task={task} />
       <RecordSyncStatus recordId={task.id} />
       <Divider />
       <TaskPlanGrid task={task} />
