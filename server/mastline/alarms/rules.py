@@ -95,22 +95,30 @@ def _apply_repeat(
     alarm: AlarmState, event: AlarmEvent, at: datetime, *, is_estimated: bool
 ) -> AlarmOutcome:
     alarm.occurrence_count += 1
+    is_escalation = is_more_severe(event.severity, alarm.severity)
     if at < alarm.last_raised_at and not is_estimated:
+        # A later manual report would not have lowered this severity, so order does not matter.
+        if is_escalation and event.source == alarm.source == "manual":
+            return _escalate(alarm, event)
         return AlarmOutcome("repeated", event, alarm)
     alarm.last_raised_at = max(at, alarm.last_raised_at)
     alarm.is_raise_time_estimated = is_estimated
 
     previous_content = (alarm.severity, alarm.message)
     alarm.message = event.message or alarm.message
-    if is_more_severe(event.severity, alarm.severity):
-        alarm.severity = event.severity
-        alarm.acknowledged_by = alarm.acknowledged_at = None
-        return AlarmOutcome("escalated", event, alarm)
+    if is_escalation:
+        return _escalate(alarm, event)
     # Only monitoring lowers a severity: a manual report must not hide a measured fault.
     if event.source == "integration":
         alarm.severity = event.severity
     is_unchanged = (alarm.severity, alarm.message) == previous_content
     return AlarmOutcome("repeated" if is_unchanged else "updated", event, alarm)
+
+
+def _escalate(alarm: AlarmState, event: AlarmEvent) -> AlarmOutcome:
+    alarm.severity = event.severity
+    alarm.acknowledged_by = alarm.acknowledged_at = None
+    return AlarmOutcome("escalated", event, alarm)
 
 
 def _apply_clear(alarm: AlarmState | None, event: AlarmEvent, at: datetime) -> AlarmOutcome:

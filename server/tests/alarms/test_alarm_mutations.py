@@ -12,9 +12,9 @@ from tests.support.tickets import (
 )
 
 
-def create_manual_alarm(device, site, severity="critical"):
+def create_manual_alarm(device, site, severity="critical", **envelope):
     alarm = {"id": str(uuid4()), "siteId": site["id"], "code": "MAINS_FAIL", "severity": severity}
-    device.apply("alarm.create", alarm)
+    device.apply("alarm.create", alarm, **envelope)
     return alarm["id"]
 
 
@@ -40,6 +40,14 @@ def test_manual_repeat_counts_without_lowering_the_severity(integration_client, 
 
     [alarm] = admin.list_records("alarm")
     assert (alarm["occurrenceCount"], alarm["severity"]) == (2, "critical")
+
+
+def test_earlier_manual_report_that_syncs_late_raises_the_severity(admin, technician, site):
+    create_manual_alarm(admin, site, severity="minor")
+
+    create_manual_alarm(technician, site, occurredAt=get_past_time(hours=1))
+
+    assert [alarm["severity"] for alarm in admin.list_records("alarm")] == ["critical"]
 
 
 @pytest.mark.parametrize(
