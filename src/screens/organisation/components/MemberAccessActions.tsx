@@ -1,7 +1,4 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
-import MailPlus from 'lucide-react-native/icons/mail-plus';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { ConnectionNotice } from '../../../components/ConnectionNotice';
 import {
@@ -18,12 +15,10 @@ import { IssuedCodeCard, type IssuedCodeCardProps } from './IssuedCodeCard';
 const CODE_ACTIONS = {
   invitation: {
     endpoint: '/users/{user_id}/invitation',
-    icon: MailPlus,
     label: 'New invitation',
   },
   passwordReset: {
     endpoint: '/users/{user_id}/password-reset',
-    icon: KeyRound,
     label: 'Reset password',
   },
 } as const;
@@ -34,7 +29,7 @@ export function MemberAccessActions({ member }: { member: User }) {
   const [codeCard, setCodeCard] = useState<IssuedCodeCardProps | null>(null);
   const params = { path: { user_id: member.id } };
   const purpose = member.isInvitationPending ? 'invitation' : 'passwordReset';
-  const { endpoint, icon, label } = CODE_ACTIONS[purpose];
+  const { endpoint, label } = CODE_ACTIONS[purpose];
   const codeRequest = useApiAction(http => http.POST(endpoint, { params }));
   const statusRequest = useApiAction((http, isActive: boolean) =>
     http.POST(
@@ -89,14 +84,12 @@ export function MemberAccessActions({ member }: { member: User }) {
         <ButtonRow>
           <Button
             variant="secondary"
-            icon={icon}
             label={label}
             loading={codeRequest.isRunning}
             onPress={issueCode}
           />
           <Button
             variant="destructive"
-            icon={UserX}
             label="Deactivate"
             loading={statusRequest.isRunning}
             onPress={deactivateMember}

@@ -1,5 +1,5 @@
 import Navigation from 'lucide-react-native/icons/navigation';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Card,
   Column,
@@ -53,7 +53,7 @@ export function SiteHealthCard({ summary }: { summary: SiteSummary }) {
             </Column>
           </Row>
           <Text variant="label">{formatDeductions(health)}</Text>
-          <Row wrap style={styles.facts}>
+          <View style={styles.facts}>
             <Text variant="label" color={hasNoData ? 'critical' : 'secondary'}>
               {site.lastDataAt === null
                 ? 'No data yet'
@@ -62,7 +62,7 @@ export function SiteHealthCard({ summary }: { summary: SiteSummary }) {
             <Text variant="label" selectable>
               {formatCoordinates(site)}
             </Text>
-          </Row>
+          </View>
           {site.technicianId !== user.id && (
             <Text variant="label" numberOfLines={1}>
               {technician ? `Technician: ${technician.name}` : 'No technician'}
@@ -81,5 +81,10 @@ const styles = StyleSheet.create({
     marginRight: -spacing.md,
     zIndex: 1,
   },
-  facts: { rowGap: spacing.xxs },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xxs,
+    columnGap: spacing.sm,
+  },
 });
