@@ -4,6 +4,7 @@ import { findFreePort } from '../../dev/server/server';
 import {
   acceptInvitation,
   createApiKey,
+  createEmail,
   getField,
   getText,
   openMember,
@@ -38,7 +39,8 @@ test('screens before sign-in', async ({ openPhone }) => {
   await pressButton(phone, 'I have a reset code');
   await captureOnText(phone, 'Set password', 'reset-password');
   await phone.restart();
-  await getField(phone, 'Email').waitFor();
+  await submitSignIn(phone, { email: createEmail(), password: 'not right' });
+  await captureOnText(phone, 'Wrong email or password', 'sign-in-refused');
   await phone.setOffline(true);
   await submitSignIn(phone, SEED_LOGINS.admin);
   await captureOnText(phone, 'Connect once', 'sign-in-offline');
@@ -80,6 +82,9 @@ test('team and regions', async ({ openPhone }) => {
   await pressButton(phone, /^Assign sites/);
   await captureOnText(phone, 'Now with', 'member-sites');
   await pressButton(phone, 'Done');
+  await pressButton(phone, 'Deactivate');
+  await captureOnText(phone, 'signed out at once', 'member-deactivate');
+  await pressButton(phone, 'Cancel');
   await pressButton(phone, 'Back');
   await captureOnText(phone, 'Invited', 'team');
   await pressButton(phone, 'Back');
@@ -98,6 +103,8 @@ test('invitation and API keys', async ({ organisation, openPhone }) => {
   await pressButton(phone, 'Invite someone');
   await phone.page.getByRole('radio', { name: 'Supervisor' }).click();
   await captureOnText(phone, 'Sees every region', 'invite');
+  await submitInvitation(phone, 'Chidi Obi', organisation.admin.email);
+  await captureOnText(phone, 'already has an account', 'invite-refused');
   await submitInvitation(phone, 'Chidi Obi');
   await captureOnText(phone, 'Share code', 'invitation-code');
   await phone.restart();
@@ -120,7 +127,10 @@ test('ERP export', async ({ organisation, openPhone }) => {
   const phone = await openPhone(organisation.admin);
   await openMenuEntry(phone, 'ERP export');
   await captureOnText(phone, 'Connect your ERP', 'erp-empty');
-  await setUpErpExport(phone, `http://127.0.0.1:${port}/`);
+  await setUpErpExport(phone, 'our erp');
+  await captureOnText(phone, 'Enter a full address', 'erp-address-refused');
+  await getField(phone, 'ERP address').fill(`http://127.0.0.1:${port}/`);
+  await pressButton(phone, 'Save settings');
   await pressButton(phone, 'Run now');
   await getText(phone, 'The export failed').waitFor();
   await getText(phone, 'The export failed').waitFor({ state: 'hidden' });

@@ -8,6 +8,9 @@ test('Home, More and notifications, supervisor', async ({ openPhone }) => {
   const { page } = phone;
   await expect(getVisibleText(phone, 'Live')).toBeVisible();
   await captureScreen(phone, 'home-supervisor');
+  await pressButton(phone, 'Create');
+  await captureScreen(phone, 'home-create-sheet');
+  await pressButton(phone, 'Close');
   await page.getByRole('tab', { name: 'More' }).click();
   await captureScreen(phone, 'home-more-supervisor');
   await openMenuEntry(page, 'Notifications');
@@ -55,6 +58,7 @@ test('an empty organisation and a refused change', async ({
   await page.getByLabel('Site code', { exact: true }).waitFor();
   await phone.restart();
   await page.getByText('Finish setting up').waitFor();
+  await captureScreen(phone, 'home-setup-remaining');
   const integration = await organisation.getIntegration();
   await integration.postAlarms([
     {
@@ -136,5 +140,9 @@ test('a render error', async ({ organisation, openPhone }) => {
   await phone.signIn(organisation.admin);
   await phone.page.getByRole('button', { name: 'Back to Home' }).waitFor();
   await captureScreen(phone, 'home-recovery');
+  await phone.setOffline(true);
+  await pressButton(phone, 'Download data again');
+  await phone.page.getByText("Can't reach the server").waitFor();
+  await captureScreen(phone, 'home-recovery-offline');
   await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
 });

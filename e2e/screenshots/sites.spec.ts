@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { openMenuEntry } from '../support/home';
 import { getSiteCard, openSite, openSiteList } from '../support/sites';
 import { captureScreen, SEED_LOGINS } from './support/capture';
 
@@ -56,6 +57,29 @@ test('site screens, long name', async ({ organisation, openPhone }) => {
   const phone = await openPhone(organisation.admin);
   await openSite(phone.page, site.code);
   await captureScreen(phone, 'sites-detail-long-name');
+});
+
+test('site screens, technician who loses a site', async ({
+  organisation,
+  openPhone,
+}) => {
+  const technician = await organisation.addTechnician();
+  const site = await organisation.addSite({ technicianId: technician.id });
+  const phone = await openPhone(technician);
+  const { page } = phone;
+  await page.getByRole('button', { name: 'Major alarms: 0' }).waitFor();
+  await openMenuEntry(page, 'Alarms');
+  await captureScreen(phone, 'alarms-list-empty');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openSite(page, site.code);
+  await organisation.admin.api.sendMutation('site.update', {
+    id: site.id,
+    technicianId: null,
+  });
+  await page.getByText('This site is no longer available').waitFor();
+  await captureScreen(phone, 'sites-detail-removed');
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await captureScreen(phone, 'sites-list-technician-empty');
 });
 
 test('alarm screens', async ({ openPhone }) => {

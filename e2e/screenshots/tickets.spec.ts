@@ -1,9 +1,11 @@
 import { expect, test } from '../support/fixtures';
 import {
+  addTicket,
   getVisibleText,
   openTicket,
   openTicketList,
   pressButton,
+  startTicket,
   takePhoto,
 } from '../support/tickets';
 import { captureScreen, SEED_LOGINS } from './support/capture';
@@ -96,6 +98,27 @@ test('ticket screens, new organisation', async ({
   await pressButton(phone, 'Raise ticket');
   await pressButton(phone, 'Raise ticket');
   await captureScreen(phone, 'tickets-create-errors');
+  await phone.page.getByLabel('Title', { exact: true }).fill('Gate is broken');
+  await pressButton(phone, 'Close');
+  await captureScreen(phone, 'tickets-create-leave');
+  await phone.page.getByRole('button', { name: /^Keep as draft/ }).click();
+  await expect(phone.page.getByLabel('Title', { exact: true })).toBeHidden();
+  await pressButton(phone, 'Raise ticket');
+  await captureScreen(phone, 'tickets-create-draft');
+});
+
+test('ticket screens, refused close', async ({ organisation, openPhone }) => {
+  const technician = await organisation.addTechnician();
+  const site = await organisation.addSite();
+  const ticketId = await addTicket(organisation.admin, {
+    siteId: site.id,
+    assigneeId: technician.id,
+  });
+  await startTicket(technician, ticketId);
+  const phone = await openPhone(organisation.admin);
+  await openTicket(phone);
+  await pressButton(phone, 'Close ticket');
+  await captureScreen(phone, 'tickets-close-refused');
 });
 
 test('ticket screens, cleared alarm', async ({ organisation, openPhone }) => {
