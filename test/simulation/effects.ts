@@ -82,6 +82,15 @@ function listEffects({ id, input }: Action): Effect[] {
       return [{ ...target, columns: { deleted_at: NOT_NULL } }];
     case 'ticket.delete':
       return [{ ...target, columns: null }];
+    case 'ticket.comment':
+      // A comment restores a deleted ticket.
+      return [
+        write,
+        buildInsert('ticket_update', {
+          ticket_id: target.id,
+          text: input.payload.text,
+        }),
+      ];
     case 'alarm.create':
       return input.payload.code === SHARED_ALARM_CODE
         ? [write]

@@ -21,7 +21,11 @@ const REPORT_TYPES: readonly MutationType[] = [
 ];
 
 /** The refusals of field work that docs/sync.md lists as limits, as `<type> <error code>`. */
-const DOCUMENTED_REFUSALS: readonly string[] = [];
+const DOCUMENTED_REFUSALS: readonly string[] = [
+  'ticket.create site_archived',
+  'alarm.create site_archived',
+  'asset.update asset_not_found',
+];
 
 function isFieldWork({ device, input }: Action): boolean {
   return (
@@ -52,6 +56,13 @@ export class Ledger implements NetworkObserver {
     this.recordEvent(
       `${action.device?.email ?? 'admin'} ${type} id=${action.id} isSaved=${action.isSaved} ${JSON.stringify(payload)}`,
     );
+  }
+
+  /** Expects an applied action to be gone, as after a restore from an older backup. */
+  forgetAction(id: string): void {
+    const action = this.actions.get(id) as Action;
+    this.appliedActions.splice(this.appliedActions.indexOf(action), 1);
+    Object.assign(action, { isApplied: false, isDiscarded: true });
   }
 
   recordEvent(description: string): void {
@@ -93,6 +104,16 @@ export class Ledger implements NetworkObserver {
     }
   }
 
+  recordPhotoRefusal(errorJson: string): void {
+    if (!this.namesRefusedRecord(errorJson)) {
+      this.recordViolation(`Photo was refused: ${errorJson}`);
+    }
+  }
+
+  private namesRefusedRecord(json: string): boolean {
+    return [...this.refusedRecordIds].some(id => json.includes(id));
+  }
+
   private recordApplication(action: Action): void {
     if (!action.isApplied) {
       action.isApplied = true;
@@ -105,9 +126,8 @@ export class Ledger implements NetworkObserver {
     code: string | undefined,
     description: string,
   ): void {
-    const payload = JSON.stringify(action.input.payload);
-    const needsRefusedRecord = [...this.refusedRecordIds].some(id =>
-      payload.includes(id),
+    const needsRefusedRecord = this.namesRefusedRecord(
+      JSON.stringify(action.input.payload),
     );
     action.createdIds.forEach(id => this.refusedRecordIds.add(id));
     if (needsRefusedRecord) {

@@ -10,6 +10,7 @@ import { UserFacingError } from '../../src/utils/errors';
 import { GENERATORS } from './generators/registry';
 import type { Ledger } from './ledger';
 import { createOrganisations, type Backend } from './organisation';
+import { checkRestore, RESTORE_ORGANISATION_NAME } from './restore';
 import { getOrganisationName, runSeed } from './runSeed';
 
 /** From this many seeds on, every mutation type must have been applied. */
@@ -48,6 +49,14 @@ function printCounts(title: string, counts: Map<string, number>): void {
       .map(([key, count]) => `${key} ${count}`)
       .join(', ')})`,
   );
+}
+
+function printFirstServerError(logPath: string): void {
+  const [traceback] =
+    /^Traceback.*\n(?: .*\n)*.*/m.exec(readFileSync(logPath, 'utf8')) ?? [];
+  if (traceback) {
+    console.log(`The server's first error:\n${traceback}`);
+  }
 }
 
 function listServerMutationTypes(): string[] {
@@ -128,9 +137,12 @@ async function main(): Promise<void> {
   );
 
   // Jobs would change records between a device's last pull and the comparison.
-  const { url, settings, stop } = await startTemporaryServer('simulation', {
-    SCHEDULER_ENABLED: 'false',
-  });
+  const { url, settings, logPath, stop } = await startTemporaryServer(
+    'simulation',
+    {
+      SCHEDULER_ENABLED: 'false',
+    },
+  );
   const backend = {
     url,
     database: new Pool({ connectionString: settings.DATABASE_URL }),
@@ -143,10 +155,11 @@ async function main(): Promise<void> {
   console.warn = reportLoggedError;
   console.error = reportLoggedError;
   try {
-    await createOrganisations(
-      settings,
-      [...seeds, ...CONTROL_SEEDS].map(getOrganisationName),
-    );
+    await createOrganisations(settings, [
+      RESTORE_ORGANISATION_NAME,
+      ...[...seeds, ...CONTROL_SEEDS].map(getOrganisationName),
+    ]);
+    reportResult('backup and restore', await checkRestore(backend, settings));
     await runSeeds(backend, seeds, options.concurrency, (seed, ledger) => {
       if (options.trace) {
         console.log(ledger.trace.join('\n'));
@@ -163,6 +176,7 @@ async function main(): Promise<void> {
         console.log(`Finished seed ${seed}`);
       }
     });
+    printFirstServerError(logPath);
     printCounts('Applied from devices', appliedCounts);
     printCounts('Refused', refusalCounts);
     if (seeds.length >= MIN_COVERAGE_SEED_COUNT) {

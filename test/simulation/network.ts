@@ -36,6 +36,7 @@ interface SyncBody {
 
 export interface NetworkObserver {
   recordResults(results: MutationResult[]): void;
+  recordPhotoRefusal(errorJson: string): void;
   recordEvent(description: string): void;
   recordViolation(description: string): void;
 }
@@ -180,6 +181,9 @@ export class SimulatedNetwork {
       );
     }
     const [{ text, status }] = replies as [(typeof replies)[number]];
+    if (path === '/photos' && status >= 400 && status !== 401) {
+      this.observer.recordPhotoRefusal(text);
+    }
     return new Response(text || null, {
       status,
       headers: { 'Content-Type': 'application/json' },

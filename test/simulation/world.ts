@@ -50,6 +50,11 @@ export class World {
     );
   }
 
+  switchBackend(backend: Backend): void {
+    this.backend = backend;
+    this.network.targetUrl = backend.url;
+  }
+
   async startDevices(): Promise<void> {
     for (const device of this.devices) {
       await device.restart();

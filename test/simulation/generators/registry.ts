@@ -37,9 +37,18 @@ export const FIELD_TYPES: readonly MutationType[] = [
   'powerReading.create',
 ];
 
+/** These are seldom possible, because they need earlier steps, so they are preferred when they are. */
+const FOLLOW_UP_TYPES: readonly MutationType[] = [
+  'ticket.resolve',
+  'ticket.close',
+  'ticket.delete',
+  'scheduledTask.submit',
+];
+
 export const WEIGHTED_TYPES = [
   ...(Object.keys(GENERATORS) as MutationType[]),
   ...FIELD_TYPES,
+  ...FOLLOW_UP_TYPES.flatMap(type => [type, type, type]),
 ];
 
 export interface PlannedAction {
