@@ -48,13 +48,16 @@ describe.each([
     });
   });
 
-  test('reports image/jpg as image/jpeg', async () => {
-    launchPicker.mockResolvedValue({
-      assets: [{ ...asset, type: 'image/jpg' }],
-    });
+  test.each(['image/jpg', 'image/heic', 'image/heif'])(
+    'reports a JPEG labelled %s as image/jpeg',
+    async type => {
+      launchPicker.mockResolvedValue({
+        assets: [{ ...asset, type }],
+      });
 
-    expect((await camera[method]()).photo.mimeType).toBe('image/jpeg');
-  });
+      expect((await camera[method]()).photo.mimeType).toBe('image/jpeg');
+    },
+  );
 
   test.each([
     [{ didCancel: true }, 'cancelled'],

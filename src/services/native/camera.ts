@@ -18,6 +18,9 @@ const PHOTO_OPTIONS = {
   assetRepresentationMode: 'compatible',
 } as const;
 
+// iOS reports JPEG as `image/jpg`. Android keeps the type of a HEIC photo that it scaled to a JPEG.
+const JPEG_ALIASES = ['image/jpg', 'image/heic', 'image/heif'];
+
 function toCaptureResult(response: ImagePickerResponse): CaptureResult {
   if (response.didCancel) {
     return { status: 'cancelled' };
@@ -29,8 +32,9 @@ function toCaptureResult(response: ImagePickerResponse): CaptureResult {
   if (!asset?.uri || !asset.type || !asset.fileSize) {
     return { status: 'unavailable' };
   }
-  // iOS reports JPEG under the unregistered type `image/jpg`.
-  const mimeType = asset.type === 'image/jpg' ? 'image/jpeg' : asset.type;
+  const mimeType = JPEG_ALIASES.includes(asset.type)
+    ? 'image/jpeg'
+    : asset.type;
   return {
     status: 'captured',
     photo: { uri: asset.uri, mimeType, byteCount: asset.fileSize },

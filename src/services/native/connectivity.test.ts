@@ -39,6 +39,14 @@ test('probes no address until the server is known', () => {
   );
 });
 
+test('probes a reachable server only every 15 minutes', () => {
+  createConnectivity().setReachabilityUrl(HEALTH_URL);
+
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityLongTimeout).toBe(
+    900_000,
+  );
+});
+
 test('probes the server with GET', () => {
   createConnectivity().setReachabilityUrl(HEALTH_URL);
 
