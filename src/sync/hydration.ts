@@ -11,6 +11,7 @@ const RECORD_COLLECTION_PREFIX = 'record/';
 const DEFERRED_ENTITIES: ReadonlySet<string> = new Set([
   'asset',
   'assetEvent',
+  'fuelAudit',
   'photo',
   'taskSubmission',
   'ticketUpdate',
