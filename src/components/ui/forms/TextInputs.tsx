@@ -125,6 +125,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     textAlignVertical: 'top',
   },
-  suffix: { maxWidth: '55%' },
+  suffix: { maxWidth: '62%' },
   action: { marginRight: -spacing.md },
 });
