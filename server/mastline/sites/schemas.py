@@ -2,13 +2,23 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from mastline.changes.entities import Record
 from mastline.changes.mutations import Mutation, TargetPayload
 from mastline.core.schemas import ApiModel, Code, Latitude, Longitude, Name, omittable
 
-TankCapacity = Annotated[float, Field(ge=0, le=1_000_000)]
+# The fuel checks divide by the capacity, so one near 0 would overflow.
+MIN_TANK_CAPACITY_L = 10
+
+
+def validate_tank_capacity(capacity_l: float) -> float:
+    if 0 < capacity_l < MIN_TANK_CAPACITY_L:
+        raise ValueError(f"must be {MIN_TANK_CAPACITY_L} L or more, or 0 for no tank")
+    return capacity_l
+
+
+TankCapacity = Annotated[float, Field(ge=0, le=1_000_000), AfterValidator(validate_tank_capacity)]
 BurnRate = Annotated[float, Field(gt=0, le=1_000)]
 
 

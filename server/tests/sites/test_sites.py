@@ -77,3 +77,9 @@ def test_site_cannot_take_the_id_of_a_user(organisation, admin, supervisor):
     result = supervisor.send("site.create", organisation.build_site(id=admin.id))
 
     assert (result["statusCode"], result["error"]["code"]) == (409, "id_in_use")
+
+
+def test_tank_under_10_litres_is_refused(admin, site):
+    result = admin.send("site.update", {"id": site["id"], "tankCapacityL": 9.9})
+
+    assert result["error"]["message"] == "Tank capacity l: must be 10 L or more, or 0 for no tank"

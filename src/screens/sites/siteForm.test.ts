@@ -11,6 +11,7 @@ test.each([
   [{ lng: '-181' }, 'Enter -180 or more'],
   [{ lat: '0', lng: '0' }, "0, 0 is not a site's position"],
   [{ tankCapacityL: '-1' }, 'Enter 0 or more'],
+  [{ tankCapacityL: '5' }, 'Enter 10 or more, or leave it empty'],
   [{ burnRateLph: '0' }, 'Enter more than 0, or leave it empty'],
 ])('rejects %j', (overrides, expectedMessage) => {
   const { error } = siteSchema.safeParse({ ...VALID_INPUT, ...overrides });

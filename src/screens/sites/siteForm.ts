@@ -8,6 +8,7 @@ import {
 } from '../../rules/formFields';
 import type { Site } from '../../types/records';
 
+const MIN_TANK_CAPACITY_L = 10;
 const MAX_TANK_CAPACITY_L = 1_000_000;
 const MAX_BURN_RATE_LPH = 1_000;
 
@@ -34,7 +35,12 @@ export const siteSchema = z
     tankCapacityL: optionalNumberField({
       min: 0,
       max: MAX_TANK_CAPACITY_L,
-    }).transform(litres => litres ?? 0),
+    })
+      .transform(litres => litres ?? 0)
+      .refine(
+        litres => litres === 0 || litres >= MIN_TANK_CAPACITY_L,
+        `Enter ${MIN_TANK_CAPACITY_L} or more, or leave it empty`,
+      ),
     burnRateLph: optionalNumberField({ max: MAX_BURN_RATE_LPH }).refine(
       rate => rate === null || rate > 0,
       'Enter more than 0, or leave it empty',

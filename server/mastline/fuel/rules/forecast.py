@@ -8,6 +8,8 @@ from mastline.fuel.rules.consumption import DayFigures
 RESERVE_FRACTION = 0.05
 REFILL_FRACTION = 0.95
 MEAN_DAY_COUNTS = (3, 7)
+# Less than this is rounding error, and dividing by it can overflow.
+MIN_DAILY_MEAN_L = 0.05
 
 SUGGESTION_MIN_DAYS = 3
 SUGGESTION_MIN_DAILY_RUN_HOURS = 4.0
@@ -27,7 +29,9 @@ def compute_days_to_empty(
     usable_l = volume_l - RESERVE_FRACTION * tank_capacity_l
     if usable_l <= 0:
         return 0.0
-    return usable_l / daily_mean_l if daily_mean_l else None
+    if daily_mean_l is None or daily_mean_l < MIN_DAILY_MEAN_L:
+        return None
+    return usable_l / daily_mean_l
 
 
 def compute_litres_to_bring(volume_l: float, tank_capacity_l: float) -> float:

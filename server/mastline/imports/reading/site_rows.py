@@ -25,8 +25,7 @@ from mastline.imports.reading.numbers import (
 from mastline.imports.reading.rows import ParsedRows, RawRow, parse_rows, read_raw_rows
 from mastline.imports.reading.site_headers import check_hemisphere_headers, check_litre_header
 from mastline.imports.reading.tables import ReadOptions, Table, check_required_columns
-
-MIN_TANK_CAPACITY_L = 10
+from mastline.sites.schemas import MIN_TANK_CAPACITY_L
 
 SITE_CODE_NAMES = (
     "site code, site id, code site, site no, site number, site ref, site reference, tower code,"

@@ -96,6 +96,10 @@ def test_days_to_empty_is_unknown_without_consumption():
     assert compute_days_to_empty(350, 1000, daily_mean_l=0) is None
 
 
+def test_days_to_empty_is_unknown_with_negligible_consumption():
+    assert compute_days_to_empty(350, 1000, daily_mean_l=5e-324) is None
+
+
 def test_days_to_empty_is_zero_below_the_reserve():
     assert compute_days_to_empty(20, 1000, daily_mean_l=None) == 0
 
