@@ -94,7 +94,7 @@ def _was_dismissed(outcome: AlarmOutcome, ticket: LinkedTicket | None) -> bool:
 
 def _build_ticket(outcome: AlarmOutcome) -> NewTicket:
     event = outcome.event
-    title = event.message.partition("\n")[0][:MAX_NAME_LENGTH] or event.code
+    title = event.message.partition("\n")[0][:MAX_NAME_LENGTH].rstrip() or event.code
     return NewTicket(
         site_id=event.site.id,
         asset_id=event.asset_id,

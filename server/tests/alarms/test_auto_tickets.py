@@ -202,3 +202,22 @@ def test_new_raise_returns_the_ticket_of_a_deactivated_technician_to_open(
     post_alarm(integration_client)
 
     assert list_statuses(admin) == ["open"]
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_title", "expected_description"),
+    [
+        ("Mains supply failed", "Mains supply failed", ""),
+        ("", "MAINS_FAIL", ""),
+        ("Mains failed\r\nPhase B is at 0 V", "Mains failed", "Mains failed\r\nPhase B is at 0 V"),
+        ("x" * 201, "x" * 200, "x" * 201),
+    ],
+    ids=["short", "empty", "two_lines", "long"],
+)
+def test_description_holds_the_message_only_if_the_title_shortened_it(
+    integration_client, admin, site, message, expected_title, expected_description
+):
+    post_alarm(integration_client, message=message)
+
+    [ticket] = admin.list_records("ticket")
+    assert (ticket["title"], ticket["description"]) == (expected_title, expected_description)
