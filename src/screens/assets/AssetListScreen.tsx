@@ -15,8 +15,7 @@ import { useIsLoading } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useIsSupervisor } from '../../hooks/useSession';
 import { useSiteOptions } from '../../hooks/useSiteOptions';
-import { createSortedSelector } from '../../redux/replica/selectors';
-import { compareAssets } from '../../rules/assets';
+import { selectAssets } from '../../redux/assets/selectors';
 import type { Asset } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
 import { formatCount, formatNumber } from '../../utils/formatText';
@@ -28,7 +27,6 @@ import {
   searchAssets,
 } from './filters';
 
-const selectAssets = createSortedSelector('asset', compareAssets);
 const getKey = (asset: Asset) => asset.id;
 const renderItem = (asset: Asset) => <AssetRow asset={asset} showsSite />;
 
