@@ -5,6 +5,7 @@ import {
   buildTicket,
   buildUser,
   SUPERVISOR,
+  TECHNICIAN,
 } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import type { TestApp } from '../../../test/startTestApp';
@@ -70,6 +71,25 @@ describe('the list', () => {
       await screen.findByText('This ticket is no longer available'),
     ).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: /TWR-0142/ })).toBeOnTheScreen();
+  });
+
+  it('opens the task list for several tasks', async () => {
+    const notification = buildNotification({
+      userId: TECHNICIAN.id,
+      kind: 'task_assigned',
+      targetEntity: 'user',
+    });
+    const { user } = await renderApp({
+      user: TECHNICIAN,
+      records: { notification: [notification] },
+      route: { name: 'Notifications' },
+    });
+
+    await user.press(await findButton(/^Unread/));
+
+    expect(
+      await screen.findByRole('heading', { name: 'Tasks' }),
+    ).toBeOnTheScreen();
   });
 
   it('opens the workload planner for returned work', async () => {

@@ -33,11 +33,18 @@ export function useOpenNotification(): (notification: Notification) => void {
       navigation.navigate('ReadingDetail', { readingId }),
   };
 
-  function openTarget({ targetEntity, targetId, siteId }: Notification): void {
+  function openTarget({
+    kind,
+    targetEntity,
+    targetId,
+    siteId,
+  }: Notification): void {
     const state = store.getState();
-    if (targetEntity === 'user') {
-      // The member's work was unassigned, and the planner is where it is reassigned.
+    if (kind === 'work_returned') {
       navigation.navigate('Workload');
+    } else if (targetEntity === 'user') {
+      // One notification for several tasks targets their assignee.
+      navigation.navigate('Tabs', { screen: 'Tasks' });
     } else if (selectRecord(state, targetEntity, targetId)) {
       openRecord[targetEntity](targetId);
     } else {
