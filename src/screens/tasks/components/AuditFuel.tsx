@@ -1,18 +1,22 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { Notice } from '../../../components/ui';
+import { Card, Grid, LabeledValue, Notice } from '../../../components/ui';
 import { useRelatedRecords } from '../../../hooks/useRecords';
 import { useRecordSyncState } from '../../../hooks/useSyncStatus';
 import type { TaskSubmission } from '../../../types/tasks';
 import { compareTimestamps } from '../../../utils/arrays';
 import { Reconciliation } from '../../fuel/components/Reconciliation';
-import { AuditReadings } from './AuditResult';
+import { formatHours, formatLevel } from '../../fuel/formatFigures';
 
 /** Only the first submission that the server received is reconciled. Others show their readings. */
 export function AuditFuel({ submission }: { submission: TaskSubmission }) {
   const { audit, taskId, submittedAt } = submission;
   const [fuelAudit] = useRelatedRecords('fuelAudit', 'taskId', taskId);
   const syncState = useRecordSyncState(taskId);
-  if (audit === null || audit.fuelLevelPct === null) {
+  if (
+    audit === null ||
+    audit.fuelLevelPct === null ||
+    audit.hourMeter === null
+  ) {
     return null;
   }
   if (fuelAudit && compareTimestamps(fuelAudit.at, submittedAt) === 0) {
@@ -20,7 +24,18 @@ export function AuditFuel({ submission }: { submission: TaskSubmission }) {
   }
   return (
     <>
-      <AuditReadings audit={audit} />
+      <Card>
+        <Grid>
+          <LabeledValue
+            label="Tank level"
+            value={formatLevel(audit.fuelLevelPct)}
+          />
+          <LabeledValue
+            label="Hour meter"
+            value={formatHours(audit.hourMeter)}
+          />
+        </Grid>
+      </Card>
       {fuelAudit === undefined && syncState !== 'synced' && (
         <Notice
           icon={CloudOff}

@@ -11,8 +11,8 @@ import { compareTimestamps } from '../../../utils/arrays';
 import { formatCount, formatDistance } from '../../../utils/formatText';
 import { formatDuration } from '../../../utils/formatTime';
 import { AnswerRow } from './AnswerRow';
+import { AuditedAssets } from './AuditedAssets';
 import { AuditFuel } from './AuditFuel';
-import { AuditedAssets } from './AuditResult';
 import { VisitEvent } from './VisitEvent';
 
 interface SubmissionProps {

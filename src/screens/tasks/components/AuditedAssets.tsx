@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CopyIcon from 'lucide-react-native/icons/copy';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {
-  Card,
-  Grid,
   InlineStatus,
-  LabeledValue,
   ListRow,
   Notice,
   Pill,
@@ -16,33 +13,9 @@ import { useRecord } from '../../../hooks/useRecords';
 import { formatTicketNumber } from '../../../rules/tickets';
 import type { AuditedAsset, SubmittedAudit } from '../../../types/tasks';
 import { formatNameplate } from '../../../utils/formatAsset';
-import { formatHours, formatLevel } from '../../fuel/formatFigures';
 import { AUDIT_RESULTS, formatDuplicateWarning } from '../auditResults';
 
-interface AuditProps {
-  audit: SubmittedAudit;
-}
-
 const RESULT_RANKS = { missing: 0, faulty: 1, verified: 2 };
-
-export function AuditReadings({
-  audit: { fuelLevelPct, hourMeter },
-}: AuditProps) {
-  if (fuelLevelPct === null || hourMeter === null) {
-    return null;
-  }
-  return (
-    <Card>
-      <Grid>
-        <LabeledValue label="Tank level" value={formatLevel(fuelLevelPct)} />
-        <LabeledValue
-          label="Generator hour meter"
-          value={formatHours(hourMeter)}
-        />
-      </Grid>
-    </Card>
-  );
-}
 
 function AuditedAssetRow({ check }: { check: AuditedAsset }) {
   const navigation = useNavigation();
@@ -69,7 +42,7 @@ function AuditedAssetRow({ check }: { check: AuditedAsset }) {
   );
 }
 
-export function AuditedAssets({ audit }: AuditProps) {
+export function AuditedAssets({ audit }: { audit: SubmittedAudit }) {
   const navigation = useNavigation();
   const ticket = useRecord('ticket', audit.missingAssetTicketId);
   const checks = [...audit.assets].sort(
