@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { getAssetSerial } from '../../dev/seed/seedAssets';
 import { expect, test } from '../support/fixtures';
 import { openMenuEntry } from '../support/home';
@@ -23,11 +24,17 @@ test('assets, supervisor', async ({ openPhone }) => {
   await captureScreen(phone, 'assets-detail-supervisor');
   await pressButton(phone, 'More actions');
   await captureScreen(phone, 'assets-detail-menu');
+  await phone.page
+    .getByRole('button', { name: 'Move to another site' })
+    .click();
+  await captureScreen(phone, 'assets-move');
   await pressButton(phone, 'Close');
   await pressButton(phone, 'Back');
 
   await pressButton(phone, 'Add asset');
   await captureScreen(phone, 'assets-editor');
+  await pressButton(phone, 'Save asset');
+  await captureScreen(phone, 'assets-editor-errors');
   await page.getByLabel('Serial', { exact: true }).fill(serial);
   await pressButton(phone, 'Rectifier');
   await getVisibleText(phone, /^Already registered/).scrollIntoViewIfNeeded();
@@ -45,6 +52,24 @@ test('assets, technician', async ({ openPhone }) => {
   await phone.setOffline(true);
   await pressButton(phone, 'Mark faulty');
   await captureScreen(phone, 'assets-detail-technician-pending');
+});
+
+test('asset deleted while open', async ({ organisation, openPhone }) => {
+  const { api } = organisation.admin;
+  const { id: siteId } = await organisation.addSite();
+  const id = randomUUID();
+  await api.sendMutation('asset.create', {
+    id,
+    siteId,
+    category: 'active',
+    type: 'Rectifier',
+  });
+  const phone = await openPhone(organisation.admin);
+  await openMenuEntry(phone.page, 'Assets');
+  await phone.page.getByRole('button', { name: 'Rectifier' }).click();
+  await api.sendMutation('asset.delete', { id });
+  await expect(getVisibleText(phone, 'Mark faulty')).toBeHidden();
+  await captureScreen(phone, 'assets-detail-deleted');
 });
 
 test('assets, new organisation', async ({ organisation, openPhone }) => {

@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { openTask, openTasksTab, pressButton } from '../support/tasks';
+import {
+  arrangeTask,
+  buildYesNoItems,
+  getChoice,
+  openTask,
+  openTasksTab,
+  pressButton,
+} from '../support/tasks';
 import { captureScreen, SEED_LOGINS } from './support/capture';
 
 function scrollToText(page: Page, text: string | RegExp): Promise<void> {
@@ -54,6 +61,9 @@ test('checklist run, technician', async ({ openPhone }) => {
 
   await pressButton(page, 'Submit');
   await captureScreen(phone, 'tasks-run-unmet-item');
+
+  await pressButton(page, 'Close');
+  await captureScreen(phone, 'tasks-detail-in-progress-pending');
 });
 
 test('audit run, technician', async ({ openPhone }) => {
@@ -76,6 +86,12 @@ test('planning, supervisor', async ({ openPhone }) => {
   await captureScreen(phone, 'tasks-list-supervisor');
   await openTask(page, 'TWR-0180', 'Overdue');
   await captureScreen(phone, 'tasks-detail-missed');
+  await pressButton(page, 'Reassign');
+  await captureScreen(phone, 'tasks-assign');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Start');
+  await captureScreen(phone, 'tasks-start-confirmation');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'More actions');
   await pressButton(page, 'Reschedule');
   await captureScreen(phone, 'tasks-reschedule');
@@ -85,10 +101,16 @@ test('planning, supervisor', async ({ openPhone }) => {
     page.getByRole('button', { name: 'Show older tasks' }),
   ).toBeVisible();
   await captureScreen(phone, 'tasks-site-tab');
+  await phone.setOffline(true);
+  await pressButton(page, 'Show older tasks');
+  await scrollToText(page, 'Connect to see older tasks');
+  await captureScreen(phone, 'tasks-site-tab-offline');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Schedule');
+  await pressButton(page, 'Schedule task');
+  await captureScreen(phone, 'tasks-schedule-errors');
   await pressButton(page, 'Add a whole region');
   await page.getByRole('radio').first().click();
   await captureScreen(phone, 'tasks-schedule');
@@ -96,7 +118,7 @@ test('planning, supervisor', async ({ openPhone }) => {
 
 for (const [name, siteCode, sectionTitle] of [
   ['checklist', 'TWR-0168', 'Answers'],
-  ['audit', 'TWR-0186', 'Generator hour meter'],
+  ['audit', 'TWR-0186', 'Fuel reconciliation'],
 ] as const) {
   test(`completed ${name}, supervisor`, async ({ openPhone }) => {
     const phone = await openPhone(SEED_LOGINS.admin);
@@ -104,12 +126,33 @@ for (const [name, siteCode, sectionTitle] of [
     await openTasksTab(page);
     await expect(page.getByRole('tab', { name: /^Upcoming \d/ })).toBeVisible();
     await filterBySite(page, siteCode);
-    await openTask(page, siteCode, 'Done');
+    await page.getByRole('tab', { name: 'Done' }).click();
+    await captureScreen(phone, `tasks-list-done-${name}`);
+    await openTask(page, siteCode);
     await captureScreen(phone, `tasks-${name}-result`);
     await scrollToText(page, sectionTitle);
     await captureScreen(phone, `tasks-${name}-result-details`);
   });
 }
+
+test('task cancelled during its run, technician', async ({
+  organisation,
+  openPhone,
+}) => {
+  const { api } = organisation.admin;
+  const { technician } = await arrangeTask(organisation, {
+    items: buildYesNoItems(3),
+  });
+  const phone = await openPhone(technician);
+  const { page } = phone;
+  await openTask(page, 'Generator service');
+  await pressButton(page, 'Start');
+  await getChoice(page, 'Check 1', 'Yes').click();
+  const [task] = await api.listRecords('scheduledTask');
+  await api.sendMutation('scheduledTask.cancel', { id: task!.id });
+  await expect(page.getByText('This task was cancelled.')).toBeVisible();
+  await captureScreen(phone, 'tasks-run-cancelled');
+});
 
 test('empty list, supervisor', async ({ organisation, openPhone }) => {
   const phone = await openPhone(organisation.admin);
