@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
 import { Row } from '../base/Flex';
 import { Text } from '../base/Text';
+import { useIsTextLarge } from '../base/useIsTextLarge';
 import { Button } from '../controls/Button';
 
 interface SectionHeaderProps {
@@ -11,8 +12,9 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, detail, link }: SectionHeaderProps) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" wrap={isTextLarge}>
       <Text role="heading" variant="section">
         {title}
       </Text>

@@ -24,7 +24,10 @@ export interface ScrollRowProps {
 
 function OverflowMarker({ side }: { side: 'left' | 'right' }) {
   return (
-    <View testID={`overflow-${side}`} style={[styles.marker, styles[side]]}>
+    <View
+      testID={`overflow-${side}`}
+      style={[styles.marker, side === 'left' ? styles.left : styles.right]}
+    >
       <Icon
         icon={side === 'left' ? ChevronLeft : ChevronRight}
         size={16}

@@ -33,7 +33,7 @@ export function RunProgressSummary({
 }: RunProgressProps & { isSaved: boolean }) {
   const { answeredCount, totalCount } = useProgress(props);
   return (
-    <Column gap="xxs" justify="center" fill>
+    <Column gap="xxs">
       <Text>{`${answeredCount} of ${totalCount} answered`}</Text>
       {isSaved && <Text variant="label">Saved on this phone</Text>}
     </Column>
