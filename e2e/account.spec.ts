@@ -3,16 +3,14 @@ import {
   acceptInvitation,
   createEmail,
   expectSignedIn,
-  getField,
-  getText,
   NEW_PASSWORD,
   openMember,
-  openMenuEntry,
-  pressButton,
   readIssuedCode,
   submitSignIn,
 } from './support/account';
+import { getField, getText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { openMenuEntry } from './support/home';
 import type { Organisation } from './support/organisation';
 
 const MAX_PASSWORD_ATTEMPTS = 10;
@@ -199,7 +197,7 @@ test('a password change keeps this phone signed in and expires the other', async
 }) => {
   const otherPhone = await openPhone(organisation.admin);
   const phone = await openPhone(organisation.admin);
-  await openMenuEntry(phone, 'Settings');
+  await openMenuEntry(phone.page, 'Settings');
   await pressButton(phone, 'Change password');
 
   await getField(phone, 'Current password').fill(organisation.admin.password);
@@ -219,7 +217,7 @@ test('an expired session keeps queued work and sends it after sign-in', async ({
 }) => {
   const technician = await organisation.addTechnician('Musa Bello');
   const phone = await openPhone(technician);
-  await openMenuEntry(phone, 'Settings');
+  await openMenuEntry(phone.page, 'Settings');
   await expect(getText(phone, 'last synced')).toBeVisible();
   await phone.setOffline(true);
   await pressButton(phone, 'Change name');

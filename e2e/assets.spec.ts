@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { getExactText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openMenuEntry } from './support/home';
 import { openSite } from './support/sites';
-import { getVisibleText, pressButton } from './support/tickets';
 
 const RECTIFIER = {
   category: 'active',
@@ -30,7 +30,7 @@ test('an asset added and moved offline is found by serial and keeps its history'
   await page.getByLabel('Make', { exact: true }).fill('Eltek');
   await page.getByLabel('Serial', { exact: true }).fill('RX-20417');
   await pressButton(phone, 'Save asset');
-  await expect(getVisibleText(phone, '1 change waiting to sync')).toBeVisible();
+  await expect(getExactText(phone, '1 change waiting to sync')).toBeVisible();
   await pressButton(phone, 'Back');
   await openMenuEntry(page, 'Assets');
   await page
@@ -41,15 +41,13 @@ test('an asset added and moved offline is found by serial and keeps its history'
   await pressButton(phone, 'Move to another site');
   await page.getByRole('radio', { name: 'TWR-0087' }).click();
   await pressButton(phone, 'Move asset');
-  await expect(
-    getVisibleText(phone, '2 changes waiting to sync'),
-  ).toBeVisible();
+  await expect(getExactText(phone, '2 changes waiting to sync')).toBeVisible();
   await phone.setOffline(false);
 
   await expect(
-    getVisibleText(phone, 'Moved from TWR-0142 to TWR-0087'),
+    getExactText(phone, 'Moved from TWR-0142 to TWR-0087'),
   ).toBeVisible();
-  await expect(getVisibleText(phone, 'Added at TWR-0142')).toBeVisible();
+  await expect(getExactText(phone, 'Added at TWR-0142')).toBeVisible();
   expect(await organisation.admin.api.listRecords('asset')).toMatchObject([
     { ...RECTIFIER, siteId: destination.id },
   ]);
@@ -75,6 +73,6 @@ test("a technician's fault report reaches the supervisor's history", async ({
 
   await pressButton(technicianPhone, 'Mark faulty');
 
-  await expect(getVisibleText(supervisorPhone, 'Marked faulty')).toBeVisible();
-  await expect(getVisibleText(supervisorPhone, /^Musa Bello · /)).toBeVisible();
+  await expect(getExactText(supervisorPhone, 'Marked faulty')).toBeVisible();
+  await expect(getExactText(supervisorPhone, /^Musa Bello · /)).toBeVisible();
 });

@@ -1,11 +1,11 @@
 import { runServerCommand } from '../dev/server/server';
 import { HOUR_MS } from '../src/utils/durations';
+import { getText } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   buildLevelStep,
   enterFill,
   getButton,
-  getVisibleText,
   openFillForm,
   postFill,
 } from './support/fuel';
@@ -58,7 +58,7 @@ test('a fill recorded offline arrives with its receipt and is approved', async (
   await phone.setOffline(true);
   await enterFill(page, MATCHING_FILL);
   await getButton(page, 'Save fuel fill').click();
-  await expect(getVisibleText(page, '1 change waiting to sync')).toBeVisible();
+  await expect(getText(phone, '1 change waiting to sync')).toBeVisible();
 
   await phone.setOffline(false);
 
@@ -92,9 +92,7 @@ test('a rejection reaches the author with its reason', async ({
     .last()
     .click();
   await expect(author.page.getByText('Rejected by Ada Okafor')).toBeVisible();
-  await expect(
-    getVisibleText(author.page, 'The waybill says 100 L'),
-  ).toBeVisible();
+  await expect(getText(author, 'The waybill says 100 L')).toBeVisible();
 });
 
 test('a short delivery shows the sensor trace and the arithmetic', async ({
@@ -115,16 +113,14 @@ test('a short delivery shows the sensor trace and the arithmetic', async ({
     }),
   );
   await runServerCommand(server.settings, ['run-job', 'analyse-fuel']);
-  const { page } = await openPhone(organisation.admin);
+  const phone = await openPhone(organisation.admin);
+  const { page } = phone;
 
   await getTile(page, 'To validate', 1).click();
   await page.getByRole('button', { name: 'Fuel fill, 300 L' }).click();
 
   await expect(
-    getVisibleText(
-      page,
-      'The tank sensor rose by 200 L: 100 L less than recorded.',
-    ),
+    getText(phone, 'The tank sensor rose by 200 L: 100 L less than recorded.'),
   ).toBeVisible();
   await expect(
     page.getByRole('img', {

@@ -4,12 +4,13 @@ import { DEFAULT_POSITION } from '../dev/preview/config';
 import { runServerCommand } from '../dev/server/server';
 import { addDaysToDate, getDateInZone } from '../src/rules/calendar';
 import { HOUR_MS } from '../src/utils/durations';
+import { getExactText } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getTile } from './support/home';
 import type { Account, Organisation } from './support/organisation';
 import type { Phone } from './support/phone';
 import type { TestServer } from './support/runEnvironment';
-import { addTicket, getVisibleText, startTicket } from './support/tickets';
+import { addTicket, startTicket } from './support/tickets';
 
 const CRITICAL_ALARM = {
   siteCode: 'TWR-0142',
@@ -24,7 +25,7 @@ test('a posted alarm appears on an open Home without a refresh', async ({
   await organisation.addSite();
   const integration = await organisation.getIntegration();
   const phone = await openPhone(organisation.admin);
-  await expect(getVisibleText(phone, 'Live')).toBeVisible();
+  await expect(getExactText(phone, 'Live')).toBeVisible();
 
   await integration.postAlarms([CRITICAL_ALARM]);
 
@@ -53,16 +54,16 @@ test('Home catches up and is live again after the server drops the connection', 
   });
   await phone.restart();
   await phone.signIn(organisation.admin);
-  await expect(getVisibleText(phone, 'Live')).toBeVisible();
+  await expect(getExactText(phone, 'Live')).toBeVisible();
   isAccepting = false;
   await Promise.all(sockets.map(socket => socket.close()));
-  await expect(getVisibleText(phone, /^Updated /)).toBeVisible();
+  await expect(getExactText(phone, /^Updated /)).toBeVisible();
   await integration.postAlarms([CRITICAL_ALARM]);
 
   isAccepting = true;
 
   await expect(getTile(phone.page, 'Critical alarms', 1)).toBeVisible();
-  await expect(getVisibleText(phone, 'Live')).toBeVisible();
+  await expect(getExactText(phone, 'Live')).toBeVisible();
   await integration.postAlarms([{ ...CRITICAL_ALARM, code: 'MAINS_FAIL' }]);
   await expect(getTile(phone.page, 'Critical alarms', 2)).toBeVisible();
 });

@@ -1,12 +1,7 @@
+import { getExactText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getTile } from './support/home';
-import {
-  addTicket,
-  getVisibleText,
-  openTicketList,
-  pressButton,
-  TICKET_TITLE,
-} from './support/tickets';
+import { addTicket, openTicketList, TICKET_TITLE } from './support/tickets';
 
 test('acceptance check 3: an assignment notifies the technician and sets the status', async ({
   organisation,
@@ -17,7 +12,7 @@ test('acceptance check 3: an assignment notifies the technician and sets the sta
   await addTicket(organisation.admin, { siteId: site.id });
   const technicianPhone = await openPhone(technician);
   await expect(
-    getVisibleText(technicianPhone, 'No sites assigned'),
+    getExactText(technicianPhone, 'No sites assigned'),
   ).toBeVisible();
   const supervisorPhone = await openPhone(organisation.admin);
   await openTicketList(supervisorPhone);
@@ -29,7 +24,7 @@ test('acceptance check 3: an assignment notifies the technician and sets the sta
   await expect(
     technicianPhone.page.getByRole('heading', { name: /^Ticket #\d+$/ }),
   ).toBeVisible();
-  await expect(getVisibleText(technicianPhone, 'Assigned')).toBeVisible();
+  await expect(getExactText(technicianPhone, 'Assigned')).toBeVisible();
   await expect(
     supervisorPhone.page.getByRole('button', {
       name: '#1 · TWR-0142 Assigned',

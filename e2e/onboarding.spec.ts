@@ -2,12 +2,10 @@ import { IntegrationClient } from '../dev/server/apiClient';
 import {
   acceptInvitation,
   createApiKey,
-  getField,
-  getText,
-  pressButton,
   readIssuedCode,
   submitInvitation,
 } from './support/account';
+import { getField, getText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 

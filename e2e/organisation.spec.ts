@@ -9,16 +9,14 @@ import { findFreePort } from '../dev/server/server';
 import {
   createApiKey,
   createEmail,
-  getField,
-  getText,
   openMember,
-  openMenuEntry,
-  pressButton,
   readSharedText,
   setUpErpExport,
   submitInvitation,
 } from './support/account';
+import { getField, getText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { openMenuEntry } from './support/home';
 
 test.describe('team', () => {
   test('an invitation typed offline is kept until it can be sent', async ({
@@ -26,7 +24,7 @@ test.describe('team', () => {
     openPhone,
   }) => {
     const phone = await openPhone(organisation.admin);
-    await openMenuEntry(phone, 'Team');
+    await openMenuEntry(phone.page, 'Team');
     await expect(getText(phone, 'Administrator · All regions')).toBeVisible();
     await phone.setOffline(true);
     await pressButton(phone, 'Invite someone');
@@ -102,7 +100,7 @@ test.describe('regions', () => {
     openPhone,
   }) => {
     const phone = await openPhone(organisation.admin);
-    await openMenuEntry(phone, 'Regions');
+    await openMenuEntry(phone.page, 'Regions');
 
     await pressButton(phone, 'Add region');
     await getField(phone, 'Region name').fill('Coast');
@@ -118,7 +116,7 @@ test.describe('regions', () => {
 
   test('a region is renamed', async ({ organisation, openPhone }) => {
     const phone = await openPhone(organisation.admin);
-    await openMenuEntry(phone, 'Regions');
+    await openMenuEntry(phone.page, 'Regions');
 
     await pressButton(phone, /^Main region/);
     await getField(phone, 'Region name').fill('Lagos Mainland');
@@ -136,7 +134,7 @@ test.describe('regions', () => {
       timeZone: 'Africa/Lagos',
     });
     const phone = await openPhone(organisation.admin);
-    await openMenuEntry(phone, 'Regions');
+    await openMenuEntry(phone.page, 'Regions');
 
     await pressButton(phone, /Abuja/);
     await pressButton(phone, 'Delete region');
@@ -152,7 +150,7 @@ test.describe('regions', () => {
   }) => {
     await organisation.addSite();
     const phone = await openPhone(organisation.admin);
-    await openMenuEntry(phone, 'Regions');
+    await openMenuEntry(phone.page, 'Regions');
 
     await pressButton(phone, /1 site/);
     await pressButton(phone, 'Delete region');
@@ -168,7 +166,7 @@ test("a new API key's example request raises an alarm as it is", async ({
 }) => {
   await organisation.addSite();
   const phone = await openPhone(organisation.admin);
-  await openMenuEntry(phone, 'API keys');
+  await openMenuEntry(phone.page, 'API keys');
   await createApiKey(phone, 'Monitoring');
   await pressButton(phone, 'Share example');
 
@@ -186,7 +184,7 @@ test('a revoked API key is refused', async ({
 }) => {
   const { code } = await organisation.addSite();
   const phone = await openPhone(organisation.admin);
-  await openMenuEntry(phone, 'API keys');
+  await openMenuEntry(phone.page, 'API keys');
   const integration = new IntegrationClient(
     server.url,
     await createApiKey(phone, 'Monitoring'),
@@ -234,7 +232,7 @@ test.describe('ERP export', () => {
     });
     const port = await findFreePort();
     const phone = await openPhone(organisation.admin);
-    await openMenuEntry(phone, 'ERP export');
+    await openMenuEntry(phone.page, 'ERP export');
     await setUpErpExport(phone, `http://127.0.0.1:${port}/`);
     await pressButton(phone, /^Signing secret/);
     await pressButton(phone, 'Share secret');
@@ -254,7 +252,7 @@ test.describe('ERP export', () => {
     const port = await findFreePort();
     await startReceiver('another secret', port);
     const phone = await openPhone(organisation.admin);
-    await openMenuEntry(phone, 'ERP export');
+    await openMenuEntry(phone.page, 'ERP export');
     await setUpErpExport(phone, `http://127.0.0.1:${port}/`);
 
     await pressButton(phone, 'Run now');
@@ -268,7 +266,7 @@ test.describe('ERP export', () => {
     openPhone,
   }) => {
     const phone = await openPhone(organisation.admin);
-    await openMenuEntry(phone, 'ERP export');
+    await openMenuEntry(phone.page, 'ERP export');
 
     await setUpErpExport(phone, 'our erp');
 

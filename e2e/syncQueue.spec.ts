@@ -1,12 +1,7 @@
+import { getExactText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openMenuEntry, queueRefusedSite } from './support/home';
-import {
-  addTicket,
-  getVisibleText,
-  openTicket,
-  pressButton,
-  takePhoto,
-} from './support/tickets';
+import { addTicket, openTicket, takePhoto } from './support/tickets';
 
 test('a refused site is edited and sent from the sync queue', async ({
   organisation,
@@ -15,14 +10,14 @@ test('a refused site is edited and sent from the sync queue', async ({
   const phone = await openPhone(organisation.admin);
   await queueRefusedSite(phone, organisation);
   await expect(
-    getVisibleText(phone, 'Another site already has the code TWR-0142'),
+    getExactText(phone, 'Another site already has the code TWR-0142'),
   ).toBeVisible();
 
   await pressButton(phone, 'Edit');
   await phone.page.getByLabel('Site code', { exact: true }).fill('TWR-0143');
   await pressButton(phone, 'Save site');
 
-  await expect(getVisibleText(phone, 'Everything is sent')).toBeVisible();
+  await expect(getExactText(phone, 'Everything is sent')).toBeVisible();
   const sites = await organisation.admin.api.listRecords('site');
   expect(sites.map(site => `${site.code} ${site.name}`).sort()).toEqual([
     'TWR-0142 Ikeja North',
@@ -37,13 +32,13 @@ test('a refused site is read and discarded from the sync queue', async ({
   const phone = await openPhone(organisation.admin);
   await queueRefusedSite(phone, organisation);
   await phone.page.getByRole('button', { name: /^Add site/ }).click();
-  await expect(getVisibleText(phone, 'Mill Road')).toBeVisible();
+  await expect(getExactText(phone, 'Mill Road')).toBeVisible();
 
   await pressButton(phone, 'Discard');
   await phone.page.getByText('Discard this change?').waitFor();
   await pressButton(phone, 'Discard');
 
-  await expect(getVisibleText(phone, 'Everything is sent')).toBeVisible();
+  await expect(getExactText(phone, 'Everything is sent')).toBeVisible();
   expect(await organisation.admin.api.listRecords('site')).toMatchObject([
     { name: 'Ikeja North' },
   ]);
@@ -91,7 +86,7 @@ test('a refused update keeps its text and photo readable', async ({
 
   await page.getByRole('button', { name: /^Update ticket/ }).click();
 
-  await expect(getVisibleText(phone, 'Starter battery at 9.8 V')).toBeVisible();
+  await expect(getExactText(phone, 'Starter battery at 9.8 V')).toBeVisible();
   await page.getByRole('button', { name: /^Photo 1/ }).click();
   await expect(
     page.getByRole('img', { name: 'Photo 1' }).first(),

@@ -1,6 +1,6 @@
+import { getExactText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openMenuEntry } from './support/home';
-import { getVisibleText, pressButton } from './support/tickets';
 
 const COOLANT_LABEL = 'Is the coolant at the full mark?';
 
@@ -27,7 +27,7 @@ test('a starter is reordered, saved and scheduled offline', async ({
   await expect(
     page.getByRole('heading', { name: 'Checklist', exact: true }),
   ).toBeVisible();
-  await expect(getVisibleText(phone, `1. ${COOLANT_LABEL}`)).toBeVisible();
+  await expect(getExactText(phone, `1. ${COOLANT_LABEL}`)).toBeVisible();
   await phone.setOffline(false);
 
   await expect

@@ -1,14 +1,13 @@
 import { DEFAULT_POSITION } from '../dev/preview/config';
 import { queryDatabase } from '../dev/server/database';
 import { runServerCommand } from '../dev/server/server';
+import { getExactText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { Organisation } from './support/organisation';
 import {
   addTicket,
-  getVisibleText,
   openTicket,
   openTicketList,
-  pressButton,
   startTicket,
   TICKET_TITLE,
 } from './support/tickets';
@@ -62,12 +61,12 @@ test("a ticket closed over 30 days ago is readable from its site's history", asy
   await page.getByRole('tab', { name: 'Sites', exact: true }).click();
   await page.getByRole('button', { name: /TWR-0142/ }).click();
   await page.getByRole('tab', { name: 'Tickets', exact: true }).click();
-  await expect(getVisibleText(phone, TICKET_TITLE)).toHaveCount(0);
+  await expect(getExactText(phone, TICKET_TITLE)).toHaveCount(0);
 
   await pressButton(phone, 'Show older tickets');
-  await getVisibleText(phone, TICKET_TITLE).click();
+  await getExactText(phone, TICKET_TITLE).click();
 
-  await expect(getVisibleText(phone, RESOLUTION)).toBeVisible();
+  await expect(getExactText(phone, RESOLUTION)).toBeVisible();
   await expect(
     page.getByRole('button', { name: 'Photo 1' }).locator('img'),
   ).toBeAttached();
@@ -84,7 +83,7 @@ test('a photo that is unavailable offline loads on reconnect', async ({
   await phone.setOffline(true);
   await openTicket(phone);
   await pressButton(phone, 'Photo 1');
-  await expect(getVisibleText(phone, 'Not available offline')).toBeVisible();
+  await expect(getExactText(phone, 'Not available offline')).toBeVisible();
 
   await phone.setOffline(false);
 

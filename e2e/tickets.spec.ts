@@ -1,10 +1,9 @@
+import { getExactText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   addTicket,
-  getVisibleText,
   openTicket,
   openTicketList,
-  pressButton,
   startTicket,
   takePhoto,
   TICKET_TITLE,
@@ -37,8 +36,8 @@ test('acceptance check 2: a critical ticket without an assignee is open and due 
   await expect(
     phone.page.getByRole('heading', { name: /^Ticket #\d+$/ }),
   ).toBeVisible();
-  await expect(getVisibleText(phone, 'Open')).toBeVisible();
-  await expect(getVisibleText(phone, '4 h left')).toBeVisible();
+  await expect(getExactText(phone, 'Open')).toBeVisible();
+  await expect(getExactText(phone, '4 h left')).toBeVisible();
   const [ticket] = await organisation.admin.api.listRecords('ticket');
   expect(ticket).toMatchObject({ status: 'open', assigneeId: null });
   expect(Date.parse(ticket!.dueAt) - Date.parse(ticket!.createdAt)).toBe(
@@ -65,7 +64,7 @@ test('acceptance check 4: an offline update with a photo reaches the supervisor 
     .fill('Starter battery at 9.8 V');
   await takePhoto(phone);
   await pressButton(phone, 'Save update');
-  await expect(getVisibleText(phone, 'Waiting to sync')).toBeVisible();
+  await expect(getExactText(phone, 'Waiting to sync')).toBeVisible();
   await pressButton(phone, 'Back');
   await expect(
     phone.page.getByRole('button', {
@@ -75,18 +74,18 @@ test('acceptance check 4: an offline update with a photo reaches the supervisor 
 
   await phone.setOffline(false);
 
-  await expect(getVisibleText(phone, /1 change/)).toHaveCount(0);
+  await expect(getExactText(phone, /1 change/)).toHaveCount(0);
   const supervisorPhone = await openPhone(organisation.admin);
   await openTicket(supervisorPhone);
   await expect(
-    getVisibleText(supervisorPhone, 'Starter battery at 9.8 V'),
+    getExactText(supervisorPhone, 'Starter battery at 9.8 V'),
   ).toBeVisible();
   await pressButton(supervisorPhone, 'Photo 1');
   await expect(
     supervisorPhone.page.getByRole('img', { name: 'Photo 1' }).first(),
   ).toBeVisible();
   await expect(
-    getVisibleText(supervisorPhone, /6\.60180, 3\.35150/),
+    getExactText(supervisorPhone, /6\.60180, 3\.35150/),
   ).toBeVisible();
 });
 
@@ -107,7 +106,7 @@ test('acceptance check 5: a critical ticket without a photo cannot be closed', a
   await pressButton(phone, 'Close ticket');
 
   await expect(
-    getVisibleText(
+    getExactText(
       phone,
       'Add at least one photo before closing a critical ticket',
     ),
@@ -167,22 +166,22 @@ test('an alarm becomes a ticket that is resolved offline, survives a restart and
     await pressButton(phone, 'Add a photo');
     await takePhoto(phone);
     await pressButton(phone, 'Mark as resolved');
-    await expect(getVisibleText(phone, 'Waiting to sync')).toHaveCount(2);
+    await expect(getExactText(phone, 'Waiting to sync')).toHaveCount(2);
   });
 
   await test.step('the work survives a restart and syncs on reconnect', async () => {
     await phone.restart();
     await openTicket(phone);
     await expect(
-      getVisibleText(phone, '2 changes waiting to sync'),
+      getExactText(phone, '2 changes waiting to sync'),
     ).toBeVisible();
     await phone.setOffline(false);
-    await expect(getVisibleText(phone, /waiting to sync/i)).toHaveCount(0);
+    await expect(getExactText(phone, /waiting to sync/i)).toHaveCount(0);
   });
 
   await test.step('the supervisor closes it', async () => {
     await expect(
-      getVisibleText(supervisorPhone, 'Replaced the starter battery'),
+      getExactText(supervisorPhone, 'Replaced the starter battery'),
     ).toBeVisible();
     await expect(
       supervisorPhone.page
@@ -194,7 +193,7 @@ test('an alarm becomes a ticket that is resolved offline, survives a restart and
       .getByRole('alertdialog')
       .getByRole('button', { name: 'Close ticket' })
       .click();
-    await expect(getVisibleText(phone, 'Closed')).toBeVisible();
+    await expect(getExactText(phone, 'Closed')).toBeVisible();
   });
 });
 
@@ -212,12 +211,12 @@ test('denied location blocks Start', async ({ organisation, openPhone }) => {
   await pressButton(phone, 'Start work');
 
   await expect(
-    getVisibleText(phone, 'Location is required to record site work'),
+    getExactText(phone, 'Location is required to record site work'),
   ).toBeVisible();
   await expect(
     phone.page.getByRole('button', { name: 'Open settings' }),
   ).toBeVisible();
-  await expect(getVisibleText(phone, 'Assigned')).toBeVisible();
+  await expect(getExactText(phone, 'Assigned')).toBeVisible();
 });
 
 test('the later of two conflicting status changes wins on both phones', async ({
@@ -236,26 +235,24 @@ test('the later of two conflicting status changes wins on both phones', async ({
   await openTicket(phone);
   await phone.setOffline(true);
   await pressButton(phone, 'Start work');
-  await expect(getVisibleText(phone, 'In progress')).toBeVisible();
+  await expect(getExactText(phone, 'In progress')).toBeVisible();
   await openTicket(supervisorPhone);
   await pressButton(supervisorPhone, 'Reassign');
   await supervisorPhone.page
     .getByRole('radio', { name: /Tunde Okafor/ })
     .click();
   await expect(
-    getVisibleText(supervisorPhone, 'Tunde Okafor').first(),
+    getExactText(supervisorPhone, 'Tunde Okafor').first(),
   ).toBeVisible();
-  await expect(getVisibleText(supervisorPhone, 'Waiting to sync')).toHaveCount(
-    0,
-  );
+  await expect(getExactText(supervisorPhone, 'Waiting to sync')).toHaveCount(0);
 
   await phone.setOffline(false);
 
   for (const device of [phone, supervisorPhone]) {
     await expect(
-      getVisibleText(device, 'Superseded by a later change'),
+      getExactText(device, 'Superseded by a later change'),
     ).toBeVisible();
-    await expect(getVisibleText(device, 'Assigned')).toBeVisible();
-    await expect(getVisibleText(device, 'Tunde Okafor')).toBeVisible();
+    await expect(getExactText(device, 'Assigned')).toBeVisible();
+    await expect(getExactText(device, 'Tunde Okafor')).toBeVisible();
   }
 });

@@ -1,12 +1,8 @@
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openMenuEntry } from './support/home';
 import { arrangeTask, buildYesNoItems, openTasksTab } from './support/tasks';
-import {
-  addTicket,
-  openTicketList,
-  pressButton,
-  TICKET_TITLE,
-} from './support/tickets';
+import { addTicket, openTicketList, TICKET_TITLE } from './support/tickets';
 
 test('a ticket and a task reassigned in the planner reach the other technician', async ({
   organisation,

@@ -5,16 +5,14 @@ import {
   acceptInvitation,
   createApiKey,
   createEmail,
-  getField,
-  getText,
   openMember,
-  openMenuEntry,
-  pressButton,
   setUpErpExport,
   submitInvitation,
   submitSignIn,
 } from '../support/account';
+import { getField, getText, pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
+import { openMenuEntry } from '../support/home';
 import type { Phone } from '../support/phone';
 import { captureScreen, SEED_LOGINS } from './support/capture';
 
@@ -53,7 +51,7 @@ test('settings and an expired session', async ({
 }) => {
   const technician = await organisation.addTechnician();
   const phone = await openPhone(technician);
-  await openMenuEntry(phone, 'Settings');
+  await openMenuEntry(phone.page, 'Settings');
   await captureOnText(phone, 'last synced', 'settings');
   await phone.setOffline(true);
   await pressButton(phone, 'Change password');
@@ -99,7 +97,7 @@ test('team and regions', async ({ openPhone }) => {
 test('invitation and API keys', async ({ organisation, openPhone }) => {
   await organisation.addSite();
   const phone = await openPhone(organisation.admin);
-  await openMenuEntry(phone, 'Team');
+  await openMenuEntry(phone.page, 'Team');
   await pressButton(phone, 'Invite someone');
   await phone.page.getByRole('radio', { name: 'Supervisor' }).click();
   await captureOnText(phone, 'Sees every region', 'invite');
@@ -108,7 +106,7 @@ test('invitation and API keys', async ({ organisation, openPhone }) => {
   await submitInvitation(phone, 'Chidi Obi');
   await captureOnText(phone, 'Share code', 'invitation-code');
   await phone.restart();
-  await openMenuEntry(phone, 'API keys');
+  await openMenuEntry(phone.page, 'API keys');
   await captureOnText(phone, 'No API keys yet', 'api-keys-empty');
   await createApiKey(phone, 'Network monitoring');
   await captureOnText(phone, 'Key created', 'api-key-created');
@@ -125,7 +123,7 @@ test('ERP export', async ({ organisation, openPhone }) => {
   const { server } = createErpReceiver('another secret');
   server.listen(port, '127.0.0.1').unref();
   const phone = await openPhone(organisation.admin);
-  await openMenuEntry(phone, 'ERP export');
+  await openMenuEntry(phone.page, 'ERP export');
   await captureOnText(phone, 'Connect your ERP', 'erp-empty');
   await setUpErpExport(phone, 'our erp');
   await captureOnText(phone, 'Enter a full address', 'erp-address-refused');

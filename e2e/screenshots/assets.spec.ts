@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getAssetSerial } from '../../dev/seed/seedAssets';
+import { getExactText, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openMenuEntry } from '../support/home';
 import { openSite } from '../support/sites';
-import { getVisibleText, pressButton } from '../support/tickets';
 import { captureScreen, SEED_LOGINS } from './support/capture';
 
 test('assets, supervisor', async ({ openPhone }) => {
@@ -37,7 +37,7 @@ test('assets, supervisor', async ({ openPhone }) => {
   await captureScreen(phone, 'assets-editor-errors');
   await page.getByLabel('Serial', { exact: true }).fill(serial);
   await pressButton(phone, 'Rectifier');
-  await getVisibleText(phone, /^Already registered/).scrollIntoViewIfNeeded();
+  await getExactText(phone, /^Already registered/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'assets-editor-duplicate');
 });
 
@@ -68,13 +68,13 @@ test('asset deleted while open', async ({ organisation, openPhone }) => {
   await openMenuEntry(phone.page, 'Assets');
   await phone.page.getByRole('button', { name: 'Rectifier' }).click();
   await api.sendMutation('asset.delete', { id });
-  await expect(getVisibleText(phone, 'Mark faulty')).toBeHidden();
+  await expect(getExactText(phone, 'Mark faulty')).toBeHidden();
   await captureScreen(phone, 'assets-detail-deleted');
 });
 
 test('assets, new organisation', async ({ organisation, openPhone }) => {
   const phone = await openPhone(organisation.admin);
   await openMenuEntry(phone.page, 'Assets');
-  await expect(getVisibleText(phone, 'No assets yet')).toBeVisible();
+  await expect(getExactText(phone, 'No assets yet')).toBeVisible();
   await captureScreen(phone, 'assets-list-empty');
 });

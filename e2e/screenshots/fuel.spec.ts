@@ -1,11 +1,7 @@
 import type { Locator } from '@playwright/test';
+import { getText } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import {
-  enterFill,
-  getButton,
-  getVisibleText,
-  openFillForm,
-} from '../support/fuel';
+import { enterFill, getButton, openFillForm } from '../support/fuel';
 import { openMenuEntry } from '../support/home';
 import type { Phone } from '../support/phone';
 import { openSite } from '../support/sites';
@@ -103,7 +99,7 @@ test('fuel forms, technician offline', async ({ openPhone }) => {
   await getButton(page, 'Save fuel fill').click();
   await captureScreen(phone, 'fuel-fill-confirm');
   await getButton(page, 'Save for review').click();
-  await getVisibleText(page, 'A supervisor will review it.').waitFor();
+  await getText(phone, 'A supervisor will review it.').waitFor();
   await captureScreen(phone, 'fuel-fill-detail-offline');
   await getButton(page, 'Back').click();
 

@@ -1,12 +1,12 @@
+import { getExactText, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openMenuEntry, queueRefusedSite } from '../support/home';
-import { getVisibleText, pressButton } from '../support/tickets';
 import { captureScreen, SEED_LOGINS } from './support/capture';
 
 test('Home, More and notifications, supervisor', async ({ openPhone }) => {
   const phone = await openPhone(SEED_LOGINS.admin);
   const { page } = phone;
-  await expect(getVisibleText(phone, 'Live')).toBeVisible();
+  await expect(getExactText(phone, 'Live')).toBeVisible();
   await captureScreen(phone, 'home-supervisor');
   await pressButton(phone, 'Create');
   await captureScreen(phone, 'home-create-sheet');

@@ -1,6 +1,6 @@
+import { getExactText, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openMenuEntry } from '../support/home';
-import { getVisibleText, pressButton } from '../support/tickets';
 import { captureScreen, SEED_LOGINS } from './support/capture';
 
 test('checklists, supervisor', async ({ openPhone }) => {
@@ -25,10 +25,10 @@ test('checklists, supervisor', async ({ openPhone }) => {
 test('checklists, new organisation', async ({ organisation, openPhone }) => {
   const phone = await openPhone(organisation.admin);
   await openMenuEntry(phone.page, 'Checklists');
-  await expect(getVisibleText(phone, 'No checklists yet')).toBeVisible();
+  await expect(getExactText(phone, 'No checklists yet')).toBeVisible();
   await captureScreen(phone, 'templates-list-empty');
   await phone.page.getByRole('button', { name: 'Blank checklist' }).click();
   await pressButton(phone, 'Save checklist');
-  await expect(getVisibleText(phone, 'Add at least one item')).toBeVisible();
+  await expect(getExactText(phone, 'Add at least one item')).toBeVisible();
   await captureScreen(phone, 'templates-editor-errors');
 });

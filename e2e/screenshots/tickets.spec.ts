@@ -1,10 +1,9 @@
+import { getExactText, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   addTicket,
-  getVisibleText,
   openTicket,
   openTicketList,
-  pressButton,
   startTicket,
   takePhoto,
 } from '../support/tickets';
@@ -73,7 +72,7 @@ test('ticket screens, technician', async ({ openPhone }) => {
   await takePhoto(phone, 2);
   await captureScreen(phone, 'tickets-resolve');
   await pressButton(phone, 'Mark as resolved');
-  await expect(getVisibleText(phone, 'Marked as resolved')).toBeVisible();
+  await expect(getExactText(phone, 'Marked as resolved')).toBeVisible();
   await captureScreen(phone, 'tickets-detail-offline');
 
   await pressButton(phone, 'Photo 2, waiting to upload');
@@ -93,7 +92,7 @@ test('ticket screens, new organisation', async ({
 }) => {
   const phone = await openPhone(organisation.admin);
   await openTicketList(phone);
-  await expect(getVisibleText(phone, 'No open tickets')).toBeVisible();
+  await expect(getExactText(phone, 'No open tickets')).toBeVisible();
   await captureScreen(phone, 'tickets-list-empty');
   await pressButton(phone, 'Raise ticket');
   await pressButton(phone, 'Raise ticket');
@@ -137,7 +136,7 @@ test('ticket screens, cleared alarm', async ({ organisation, openPhone }) => {
   ]);
   const phone = await openPhone(organisation.admin);
   await openTicketList(phone);
-  await expect(getVisibleText(phone, 'Alarm cleared')).toBeVisible();
+  await expect(getExactText(phone, 'Alarm cleared')).toBeVisible();
   await captureScreen(phone, 'tickets-list-alarm-cleared');
   await openTicket(phone, 'Mains failure');
   await captureScreen(phone, 'tickets-detail-alarm-cleared');

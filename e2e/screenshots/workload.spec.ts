@@ -1,6 +1,6 @@
+import { getExactText, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openMenuEntry } from '../support/home';
-import { getVisibleText, pressButton } from '../support/tickets';
 import { captureScreen, SEED_LOGINS } from './support/capture';
 
 test('workload, supervisor', async ({ openPhone }) => {
@@ -27,6 +27,6 @@ test('workload, supervisor', async ({ openPhone }) => {
 test('workload, new organisation', async ({ organisation, openPhone }) => {
   const phone = await openPhone(organisation.admin);
   await openMenuEntry(phone.page, 'Workload');
-  await expect(getVisibleText(phone, 'No technicians yet')).toBeVisible();
+  await expect(getExactText(phone, 'No technicians yet')).toBeVisible();
   await captureScreen(phone, 'workload-empty');
 });

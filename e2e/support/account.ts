@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 import type { Credentials } from '../../dev/server/apiClient';
+import { getField, getText, pressButton } from './controls';
+import { openMenuEntry } from './home';
 import type { Phone } from './phone';
 
 export const NEW_PASSWORD = 'a new tower password';
@@ -11,28 +13,8 @@ export function createEmail(): string {
   return `member-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-export function getText({ page }: Phone, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
-
-export function getField({ page }: Phone, label: string): Locator {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
-
-export function pressButton(
-  { page }: Phone,
-  name: string | RegExp,
-): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function openMenuEntry(phone: Phone, label: string) {
-  await phone.page.getByRole('tab', { name: 'More' }).click();
-  await pressButton(phone, label);
-}
-
 export async function openMember(phone: Phone, name: string) {
-  await openMenuEntry(phone, 'Team');
+  await openMenuEntry(phone.page, 'Team');
   await pressButton(phone, new RegExp(name));
 }
 

@@ -19,10 +19,6 @@ export function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
-
 export async function openFillForm(
   page: Page,
   siteCode: string,

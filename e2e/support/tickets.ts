@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { DEFAULT_POSITION } from '../../dev/preview/config';
 import type { PayloadOf } from '../../src/types/mutations';
+import { pressButton } from './controls';
 import type { Account } from './organisation';
 import type { Phone } from './phone';
 
@@ -32,18 +33,6 @@ export function startTicket(
     { id: ticketId, baseUpdateId: ticketId },
     { location: DEFAULT_POSITION },
   );
-}
-
-export function getVisibleText(
-  { page }: Phone,
-  text: string | RegExp,
-): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-/** Presses the topmost button named `name`: that of an open dialog, if there is one. */
-export function pressButton({ page }: Phone, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 export function openTicketList({ page }: Phone): Promise<void> {

@@ -1,0 +1,25 @@
+import type { Locator } from '@playwright/test';
+import type { Phone } from './phone';
+
+// Covered screens stay in the page, so text and label queries keep only visible matches.
+
+/** Matches part of an element's text. */
+export function getText({ page }: Phone, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export function getExactText({ page }: Phone, text: string | RegExp): Locator {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function getField({ page }: Phone, label: string): Locator {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
+/** Presses the topmost button named `name`: that of an open dialog, if there is one. */
+export function pressButton(
+  { page }: Phone,
+  name: string | RegExp,
+): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
