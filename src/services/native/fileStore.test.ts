@@ -132,6 +132,17 @@ test.each([
   expect(mockFiles.size).toBe(0);
 });
 
+test('downloadFile rejects when iOS reports a resumable interruption', async () => {
+  downloadFile.mockImplementation(({ resumable }) => {
+    resumable({ jobId: 1 });
+    return { promise: new Promise(() => {}) };
+  });
+
+  await expect(fileStore.downloadFile(PHOTO_URL, {}, 'u1/p1')).rejects.toThrow(
+    'was interrupted',
+  );
+});
+
 test("deletePath deletes one user's directory", async () => {
   mockFiles
     .set('/documents/files/u1/p1', 'photo')

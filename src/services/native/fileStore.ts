@@ -7,6 +7,7 @@ import {
   moveFile,
   TemporaryDirectoryPath,
   unlink,
+  type DownloadResultT,
 } from '@dr.pogodin/react-native-fs';
 import { createId } from '../../utils/ids';
 import type { FileStore } from '../types';
@@ -47,6 +48,26 @@ async function getFileUri(path: string): Promise<string | null> {
   return (await exists(filePath)) ? `file://${filePath}` : null;
 }
 
+function downloadToPath(
+  absolutePath: string,
+  url: string,
+  headers: Record<string, string>,
+): Promise<DownloadResultT> {
+  return new Promise((resolve, reject) => {
+    downloadFile({
+      fromUrl: url,
+      toFile: absolutePath,
+      headers,
+      cacheable: false,
+      connectionTimeout: DOWNLOAD_TIMEOUT_MS,
+      readTimeout: DOWNLOAD_TIMEOUT_MS,
+      // If iOS could resume an interrupted download, the library never settles its `promise`.
+      resumable: () =>
+        reject(new Error(`Download of url=${url} was interrupted`)),
+    }).promise.then(resolve, reject);
+  });
+}
+
 export const fileStore: FileStore = {
   getFileUri,
 
@@ -68,14 +89,7 @@ export const fileStore: FileStore = {
 
   downloadFile: (url, headers, path) =>
     writeAtomically(path, async temporaryPath => {
-      const { statusCode } = await downloadFile({
-        fromUrl: url,
-        toFile: temporaryPath,
-        headers,
-        cacheable: false,
-        connectionTimeout: DOWNLOAD_TIMEOUT_MS,
-        readTimeout: DOWNLOAD_TIMEOUT_MS,
-      }).promise;
+      const { statusCode } = await downloadToPath(temporaryPath, url, headers);
       if (statusCode !== 200) {
         throw new Error(
           `Download of url=${url} failed: statusCode=${statusCode}`,
