@@ -6,7 +6,9 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
+import { useAppSelector } from '../hooks/useAppSelector';
 import { useIsSupervisor } from '../hooks/useSession';
+import { selectSites } from '../redux/sites/selectors';
 import { ActionTile, CreateButton, Grid, Sheet } from './ui';
 
 const FIELD_ENTRIES = [
@@ -26,9 +28,14 @@ const SUPERVISOR_ENTRIES = [
 export function CreateMenu() {
   const navigation = useNavigation();
   const isSupervisor = useIsSupervisor();
+  const hasSites = useAppSelector(state => selectSites(state).length > 0);
   const [isOpen, setIsOpen] = useState(false);
   const entries = isSupervisor ? SUPERVISOR_ENTRIES : FIELD_ENTRIES;
 
+  // Each of a technician's forms needs a site.
+  if (!isSupervisor && !hasSites) {
+    return null;
+  }
   return (
     <>
       <CreateButton onPress={() => setIsOpen(true)} />

@@ -16,7 +16,7 @@ export function MissingRecordPage({ title }: { title: string }) {
           icon={FileX}
           tone="neutral"
           title={`This ${title.toLowerCase()} is no longer available`}
-          message="It was deleted, ended more than 30 days ago, or belongs to a site that is no longer yours."
+          message="It was deleted or archived, or you no longer have access to it."
           action={{ label: 'Go back', onPress: navigation.goBack }}
         />
       )}

@@ -23,6 +23,13 @@ test('offers a supervisor without sites to add one', async () => {
   expect(screen.getByRole('button', { name: 'Add site' })).toBeVisible();
 });
 
+test('offers no forms to a technician without sites', async () => {
+  await renderApp({ route, user: TECHNICIAN });
+
+  await screen.findByText('No sites assigned');
+  expect(screen.queryByRole('button', { name: 'Create' })).toBeNull();
+});
+
 test('tells a technician that no sites are assigned', async () => {
   await renderApp({ route, user: TECHNICIAN });
 

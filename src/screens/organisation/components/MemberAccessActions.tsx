@@ -1,5 +1,6 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ConnectionNotice } from '../../../components/ConnectionNotice';
 import {
   Button,
@@ -9,6 +10,7 @@ import {
   useToast,
 } from '../../../components/ui';
 import { useApiAction } from '../../../hooks/useApi';
+import { spacing } from '../../../theme';
 import type { User } from '../../../types/records';
 import { IssuedCodeCard, type IssuedCodeCardProps } from './IssuedCodeCard';
 
@@ -85,6 +87,7 @@ export function MemberAccessActions({ member }: { member: User }) {
           <Button
             variant="secondary"
             label={label}
+            style={styles.codeButton}
             loading={codeRequest.isRunning}
             onPress={issueCode}
           />
@@ -114,3 +117,8 @@ export function MemberAccessActions({ member }: { member: User }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the label on one line at 320 dp.
+  codeButton: { paddingHorizontal: spacing.xs },
+});
