@@ -56,6 +56,7 @@ def build_submission(records):
             "hourMeter": 1010,
             "assets": [{"assetId": records.asset_id, "result": "missing"}],
         },
+        "successor": {"id": str(uuid4()), "dueOn": "2100-01-01"},
     }
 
 

@@ -1,16 +1,18 @@
 """A permitted caller who names a record of another region or organisation reaches nothing."""
 
+from itertools import pairwise
 from uuid import UUID, uuid4
 
 import pytest
 
 from mastline.main import app
 from tests.guarantees import policies
-from tests.guarantees.mutations import MUTATIONS, build_valid_mutation
+from tests.guarantees.mutations import MUTATIONS, build_submission, build_valid_mutation
 from tests.guarantees.nested_values import get_field_name, iterate_values, replace_value
+from tests.guarantees.records import OPTIONAL_PHOTO_ITEM
 from tests.guarantees.routes import ROUTES
 from tests.guarantees.sending import get_outcome, get_permitted_caller, send_request
-from tests.guarantees.snapshots import list_changed_tables
+from tests.guarantees.snapshots import list_changed_tables, take_snapshot
 from tests.imports.files import get_counts
 from tests.support.device import Device
 
@@ -64,15 +66,14 @@ def download_replica(device):
     return fresh_device.replica
 
 
-def list_id_fields(schema, schemas):
-    """List the names of the UUID fields at any depth of an OpenAPI schema."""
-    names = []
+def iterate_id_paths(schema, schemas, parent_path=()):
+    """Yield the property names that lead to each UUID field of an OpenAPI schema."""
     for path, value in iterate_values(schema):
+        names = (*parent_path, *(name for key, name in pairwise(path) if key == "properties"))
         if path[-1:] == ("$ref",):
-            names += list_id_fields(schemas[value.rpartition("/")[2]], schemas)
+            yield from iterate_id_paths(schemas[value.rpartition("/")[2]], schemas, names)
         elif path[-1:] == ("format",) and value == "uuid":
-            names.append(path[path.index("properties") + 1])
-    return names
+            yield names
 
 
 @pytest.mark.parametrize("mutation_type", MUTATIONS)
@@ -81,9 +82,14 @@ def test_payload_of_the_matrix_sets_every_id_field(stored_installation, mutation
     reference = schemas["SyncMutation"]["discriminator"]["mapping"][mutation_type]
     mutation = build_valid_mutation(mutation_type, stored_installation.target)
 
-    id_fields = {get_field_name(path) for path, value in iterate_values(mutation) if is_uuid(value)}
+    # List indices and checklist item ids are not property names.
+    id_paths = {
+        tuple(key for key in path if key not in (0, OPTIONAL_PHOTO_ITEM["id"]))
+        for path, value in iterate_values(mutation)
+        if is_uuid(value)
+    }
 
-    assert id_fields == set(list_id_fields({"$ref": reference}, schemas))
+    assert id_paths == set(iterate_id_paths({"$ref": reference}, schemas))
 
 
 @pytest.mark.parametrize("scope", ["outside", "foreign"])
@@ -174,6 +180,18 @@ def test_mutation_id_that_another_user_applied_is_not_taken_for_a_replay(install
     technician.apply("user.update", {"id": technician.id, "name": "Second"}, id=mutation_id)
 
     assert download_replica(technician)["user", technician.id]["name"] == "Second"
+
+
+def test_foreign_task_named_as_a_successor_cannot_be_started(installation):
+    technician, foreign_task_id = installation.target.technician, installation.foreign.audit_task_id
+    submission = build_submission(installation.target)
+    submission["successor"]["id"] = foreign_task_id
+    technician.apply("scheduledTask.submit", submission)
+    snapshot = take_snapshot()
+
+    result = technician.send("scheduledTask.start", {"id": foreign_task_id})
+
+    assert (result["statusCode"], list_changed_tables(snapshot)) == (404, [])
 
 
 def test_foreign_photo_id_cannot_be_uploaded_again(installation):
