@@ -57,19 +57,13 @@ UPLOAD_LIMITS = {
     "/imports/": MAX_IMPORT_BYTES,
     "/console/import": MAX_IMPORT_BYTES,
 }
-GC_ALLOCATION_THRESHOLD = 20_000
-
-
-def tune_garbage_collector() -> None:
-    """By default, each large page or batch makes the collector scan every imported module."""
-    gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     configure_logging()
-    tune_garbage_collector()
+    # Otherwise each large page or batch makes the garbage collector scan every imported module.
+    gc.freeze()
     app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSION_COUNT)
     app.state.live_hub = LiveHub()
     with run_scheduler(JOBS.values()) if get_settings().scheduler_enabled else nullcontext():

@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func, select, tuple_
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -94,6 +95,15 @@ def load_event_rows(session: Session, _actor: Actor, ids: list[UUID]) -> list[di
 
 
 def select_expired_event_ids(_now: datetime) -> SelectOfScalar[UUID]:
-    rank = func.row_number().over(partition_by=col(AssetEvent.asset_id), order_by=NEWEST_FIRST)
-    ranked_events = select(col(AssetEvent.id), rank.label("rank")).subquery()
-    return select(ranked_events.c.id).where(ranked_events.c.rank > REPLICATED_EVENT_COUNT)
+    later_event = aliased(AssetEvent)
+    later_event_count = (
+        select(func.count())
+        .where(
+            col(later_event.asset_id) == AssetEvent.asset_id,
+            tuple_(col(later_event.at), col(later_event.id))
+            > tuple_(col(AssetEvent.at), col(AssetEvent.id)),
+        )
+        .correlate(AssetEvent)
+        .scalar_subquery()
+    )
+    return select(col(AssetEvent.id)).where(later_event_count >= REPLICATED_EVENT_COUNT)

@@ -10,6 +10,7 @@ from sqlalchemy import (
     BigInteger,
     CompoundSelect,
     DateTime,
+    Row,
     Uuid,
     any_,
     bindparam,
@@ -18,12 +19,16 @@ from sqlalchemy import (
 )
 from sqlalchemy import select as select_columns
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, or_, select
+from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from mastline.changes.entitlement import select_entitlements
 from mastline.core.limits import RETENTION_PERIOD
 from mastline.models.changes import SiteAccess
+
+SELECT_REVOCATION_TIME = select_columns(col(SiteAccess.revoked_at)).where(
+    col(SiteAccess.user_id) == bindparam("user_id"), col(SiteAccess.site_id) == bindparam("site_id")
+)
 
 
 def select_accessible_site_ids(user_id: UUID) -> SelectOfScalar[UUID]:
@@ -33,21 +38,21 @@ def select_accessible_site_ids(user_id: UUID) -> SelectOfScalar[UUID]:
 
 
 def has_site_access(session: Session, user_id: UUID, site_id: UUID) -> bool:
-    statement = select_accessible_site_ids(user_id).where(SiteAccess.site_id == site_id)
-    return session.exec(statement).first() is not None
+    access = _find_access(session, user_id, site_id)
+    return access is not None and access.revoked_at is None
 
 
 def has_recent_site_access(session: Session, user_id: UUID, site_id: UUID, now: datetime) -> bool:
     """Also true for access revoked within the retention period, for late evidence."""
-    statement = select(SiteAccess.site_id).where(
-        SiteAccess.user_id == user_id,
-        SiteAccess.site_id == site_id,
-        or_(
-            col(SiteAccess.revoked_at).is_(None),
-            col(SiteAccess.revoked_at) > now - RETENTION_PERIOD,
-        ),
+    access = _find_access(session, user_id, site_id)
+    return access is not None and (
+        access.revoked_at is None or access.revoked_at > now - RETENTION_PERIOD
     )
-    return session.exec(statement).first() is not None
+
+
+def _find_access(session: Session, user_id: UUID, site_id: UUID) -> Row[datetime | None] | None:
+    parameters = {"user_id": user_id, "site_id": site_id}
+    return session.connection().execute(SELECT_REVOCATION_TIME, parameters).first()
 
 
 def reconcile_site_access(
@@ -71,7 +76,7 @@ def reconcile_site_access(
 
 @cache
 def _build_reconciliation(column_name: str) -> CompoundSelect[UUID]:
-    """Cached, because building it takes ten times as long as running it under the counter's lock."""
+    """Cached, because building it takes longer than running it, and the counter is locked."""
     ids = any_(bindparam("ids", type_=ARRAY(Uuid)))
     sequence = bindparam("sequence", type_=BigInteger)
     now = bindparam("now", type_=DateTime(timezone=True))

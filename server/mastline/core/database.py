@@ -8,7 +8,18 @@ from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, ColumnElement, Engine, TextClause, any_, func, literal, make_url, text
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Engine,
+    TextClause,
+    any_,
+    bindparam,
+    func,
+    literal,
+    make_url,
+    text,
+)
 from sqlmodel import Session, col, create_engine, select
 
 from mastline.core.settings import get_database_url
@@ -56,13 +67,23 @@ def match_any(column: Any, values: Iterable[Any]) -> ColumnElement[bool]:  # noq
     return condition
 
 
+def match_parameter(column: Any, name: str) -> ColumnElement[bool]:  # noqa: ANN401
+    """Like `match_any`, for a statement that is built once: the list is the parameter `name`.
+
+    On a hot path, building a statement costs more than running it.
+    """
+    attribute: Any = col(column)
+    condition: ColumnElement[bool] = attribute == any_(bindparam(name, type_=ARRAY(attribute.type)))
+    return condition
+
+
 def encode_rows(rows: Sequence[object]) -> str:
     """Encode `rows` as one JSON parameter, which is many times faster to build than arrays."""
     return to_json(rows).decode()
 
 
 def insert_rows(session: Session, table: type[Any], rows: Sequence[Mapping[str, Any]]) -> None:
-    """Insert `rows` with one statement. The model's defaults do not apply: a missing key is NULL."""
+    """Insert `rows` with one statement. A missing key is NULL, not the model's default."""
     if rows:
         statement = _build_json_insert(table.__tablename__)
         session.connection().execute(statement, {"rows": encode_rows(rows)})

@@ -60,12 +60,15 @@ def select_expired_loss_ids(now: datetime) -> SelectOfScalar[UUID]:
 
 
 def select_expired_audit_ids(now: datetime) -> SelectOfScalar[UUID]:
-    rank = func.row_number().over(
-        partition_by=col(FuelAudit.site_id), order_by=col(FuelAudit.at).desc()
+    later_audit = aliased(FuelAudit)
+    later_audit_count = (
+        select(func.count())
+        .where(col(later_audit.site_id) == FuelAudit.site_id, col(later_audit.at) > FuelAudit.at)
+        .correlate(FuelAudit)
+        .scalar_subquery()
     )
-    ranked = select(col(FuelAudit.id), col(FuelAudit.at), rank.label("rank")).subquery()
-    return select(ranked.c.id).where(
-        ranked.c.rank > REPLICATED_AUDIT_COUNT, ranked.c.at < now - RETENTION_PERIOD
+    return select(col(FuelAudit.id)).where(
+        FuelAudit.at < now - RETENTION_PERIOD, later_audit_count >= REPLICATED_AUDIT_COUNT
     )
 
 

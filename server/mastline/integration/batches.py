@@ -3,11 +3,12 @@
 from collections.abc import Sequence
 from typing import Annotated, Generic, TypeVar
 
+from fastapi import Response
 from pydantic import Field, SkipValidation, TypeAdapter, ValidationError
 
 from mastline.core.errors import ApiError, convert_validation_errors
 from mastline.core.limits import MAX_INTEGRATION_ITEM_COUNT
-from mastline.core.schemas import ApiModel, ItemResult
+from mastline.core.schemas import ApiModel, ErrorBody, ItemResult
 
 Item = TypeVar("Item")
 
@@ -41,5 +42,10 @@ class ItemBatch(Generic[Item]):
     def fail(self, index: int, error: ApiError) -> None:
         self._results[index] = error.to_item_result()
 
-    def build_response(self) -> IntegrationResponse:
-        return IntegrationResponse(results=self._results)
+    def list_errors(self) -> list[ErrorBody]:
+        return [result.error for result in self._results if result.error]
+
+    def build_response(self) -> Response:
+        """Encoded here, because FastAPI would validate a model again in another worker thread."""
+        body = IntegrationResponse(results=self._results).model_dump_json(exclude_none=True)
+        return Response(body, media_type="application/json")

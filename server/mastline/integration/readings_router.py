@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from mastline.accounts.dependencies import IntegrationContext
 from mastline.integration.batches import IntegrationResponse, ItemBatch
@@ -10,10 +10,8 @@ from mastline.readings.rules import Observation
 router = APIRouter(tags=["integration"])
 
 
-@router.post("/integration/readings", response_model_exclude_none=True)
-def post_readings(
-    request: IntegrationReadingsRequest, context: IntegrationContext
-) -> IntegrationResponse:
+@router.post("/integration/readings", response_model=IntegrationResponse)
+def post_readings(request: IntegrationReadingsRequest, context: IntegrationContext) -> Response:
     """Store telemetry. An implausible reading succeeds and is flagged; a replay is stored once."""
     batch = ItemBatch(IntegrationReading, request.readings)
     readings = [

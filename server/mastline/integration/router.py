@@ -1,6 +1,6 @@
 import logging
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from mastline.accounts.dependencies import IntegrationContext
 from mastline.integration.alertmanager import AlertmanagerAlert, AlertmanagerRequest, convert_alerts
@@ -18,37 +18,30 @@ logger = logging.getLogger(__name__)
 router = APIRouter(tags=["integration"])
 
 
-@router.post("/integration/alarms", response_model_exclude_none=True)
-def post_alarms(
-    request: IntegrationAlarmsRequest, context: IntegrationContext
-) -> IntegrationResponse:
+@router.post("/integration/alarms", response_model=IntegrationResponse)
+def post_alarms(request: IntegrationAlarmsRequest, context: IntegrationContext) -> Response:
     batch = ItemBatch(IntegrationAlarm, request.alarms)
     ingest_alarms(context, lock_item_sites(context, batch))
     context.commit()
     return batch.build_response()
 
 
-@router.post("/integration/tickets", response_model_exclude_none=True)
-def post_tickets(
-    request: IntegrationTicketsRequest, context: IntegrationContext
-) -> IntegrationResponse:
+@router.post("/integration/tickets", response_model=IntegrationResponse)
+def post_tickets(request: IntegrationTicketsRequest, context: IntegrationContext) -> Response:
     batch = ItemBatch(IntegrationTicket, request.tickets)
     ingest_tickets(context, lock_item_sites(context, batch))
     context.commit()
     return batch.build_response()
 
 
-@router.post("/integration/alertmanager", response_model_exclude_none=True)
-def post_alertmanager_alerts(
-    request: AlertmanagerRequest, context: IntegrationContext
-) -> IntegrationResponse:
+@router.post("/integration/alertmanager", response_model=IntegrationResponse)
+def post_alertmanager_alerts(request: AlertmanagerRequest, context: IntegrationContext) -> Response:
     batch = ItemBatch(AlertmanagerAlert, request.alerts)
     ingest_alarms(context, convert_alerts(lock_item_sites(context, batch)))
     context.commit()
-    response = batch.build_response()
     # Alertmanager discards the response body, so only the log can show a refusal.
-    if errors := [result.error for result in response.results if result.error]:
+    if errors := batch.list_errors():
         logger.warning(
             "refused %d alerts for org_id=%s; first: %r", len(errors), context.org_id, errors[0]
         )
-    return response
+    return batch.build_response()

@@ -15,11 +15,18 @@ from sqlmodel import Session, col, select
 from mastline.changes.access import has_recent_site_access, has_site_access
 from mastline.changes.actor import Actor
 from mastline.changes.context import UserWriteContext, WriteContext
-from mastline.core.database import match_any
+from mastline.core.database import match_parameter
 from mastline.core.errors import NotFoundError
 from mastline.models.accounts import Region
 from mastline.models.sites import Site, build_code_key
 
+LOCK_SITES = (
+    select(Site)
+    .where(match_parameter(Site.id, "site_ids"))
+    .order_by(col(Site.id))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 LOCK_SITE_SUMMARIES = text("""
     SELECT code_key, id, code, name FROM site
     WHERE org_id = :org_id AND code_key = ANY(:code_keys) AND archived_at IS NULL
@@ -35,14 +42,8 @@ class SiteSummary(NamedTuple):
 
 def lock_sites(session: Session, site_ids: Collection[UUID]) -> dict[UUID, Site]:
     """Lock and reload sites, without a scope check."""
-    statement = (
-        select(Site)
-        .where(match_any(Site.id, site_ids))
-        .order_by(col(Site.id))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return {site.id: site for site in session.exec(statement)}
+    sites = session.exec(LOCK_SITES, params={"site_ids": list(site_ids)})
+    return {site.id: site for site in sites}
 
 
 def lock_site_summaries(context: WriteContext, codes: Collection[str]) -> dict[str, SiteSummary]:

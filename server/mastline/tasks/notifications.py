@@ -11,10 +11,11 @@ from datetime import date
 from typing import Literal, NamedTuple
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, func, select
 
 from mastline.changes.context import WriteContext
-from mastline.core.database import match_any
+from mastline.core.database import match_parameter
 from mastline.models.notifications import Notification
 from mastline.models.sites import Site
 from mastline.models.tasks import ChecklistTemplate, ScheduledTask
@@ -27,6 +28,28 @@ MULTIPLE_TASK_TITLES = {
     "task_assigned": "{task_count} new tasks for you",
     "task_reminder": "Reminder: {task_count} tasks",
 }
+
+SELECT_RECENT_NOTIFICATIONS = select(Notification).where(
+    match_parameter(Notification.deduplication_key, "keys"),
+    col(Notification.created_at) > bindparam("start_at"),
+)
+GROUP_COLUMNS = (
+    col(ScheduledTask.assignee_id),
+    col(ScheduledTask.template_id),
+    col(ScheduledTask.due_on),
+)
+COUNT_SCHEDULED_TASKS = (
+    select(*GROUP_COLUMNS, func.count())
+    .where(
+        match_parameter(ScheduledTask.assignee_id, "assignee_ids"),
+        match_parameter(ScheduledTask.due_on, "due_dates"),
+        ScheduledTask.status == "scheduled",
+    )
+    .group_by(*GROUP_COLUMNS)
+)
+SELECT_TEMPLATE_NAMES = select(col(ChecklistTemplate.id), col(ChecklistTemplate.name)).where(
+    match_parameter(ChecklistTemplate.id, "template_ids")
+)
 
 
 class TaskGroup(NamedTuple):
@@ -126,35 +149,25 @@ def _rewrite_notification(
 def _load_recent_notifications(
     context: WriteContext, kind: TaskNotificationKind, groups: Collection[TaskGroup]
 ) -> dict[str | None, Notification]:
-    statement = select(Notification).where(
-        match_any(Notification.deduplication_key, [group.build_key(kind) for group in groups]),
-        Notification.created_at > context.now - DEDUPLICATION_PERIOD,
-    )
-    return {row.deduplication_key: row for row in context.session.exec(statement)}
+    parameters = {
+        "keys": [group.build_key(kind) for group in groups],
+        "start_at": context.now - DEDUPLICATION_PERIOD,
+    }
+    rows = context.session.exec(SELECT_RECENT_NOTIFICATIONS, params=parameters)
+    return {row.deduplication_key: row for row in rows}
 
 
 def _count_scheduled_tasks(
     context: WriteContext, groups: Collection[TaskGroup]
 ) -> dict[TaskGroup, int]:
-    columns = (
-        col(ScheduledTask.assignee_id),
-        col(ScheduledTask.template_id),
-        col(ScheduledTask.due_on),
-    )
-    statement = (
-        select(*columns, func.count())
-        .where(
-            match_any(ScheduledTask.assignee_id, {group.assignee_id for group in groups}),
-            match_any(ScheduledTask.due_on, {group.due_on for group in groups}),
-            ScheduledTask.status == "scheduled",
-        )
-        .group_by(*columns)
-    )
-    return {TaskGroup._make(row[:3]): row[3] for row in context.session.exec(statement)}
+    parameters = {
+        "assignee_ids": list({group.assignee_id for group in groups}),
+        "due_dates": list({group.due_on for group in groups}),
+    }
+    rows = context.session.exec(COUNT_SCHEDULED_TASKS, params=parameters)
+    return {TaskGroup._make(row[:3]): row[3] for row in rows}
 
 
 def _load_template_names(context: WriteContext, groups: Collection[TaskGroup]) -> dict[UUID, str]:
-    statement = select(col(ChecklistTemplate.id), col(ChecklistTemplate.name)).where(
-        match_any(ChecklistTemplate.id, {group.template_id for group in groups})
-    )
-    return dict(context.session.exec(statement).all())
+    parameters = {"template_ids": list({group.template_id for group in groups})}
+    return dict(context.session.exec(SELECT_TEMPLATE_NAMES, params=parameters).all())

@@ -3,8 +3,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists
-from sqlmodel import col, func, select
+from sqlalchemy import ColumnElement, exists
+from sqlalchemy.orm import aliased
+from sqlmodel import and_, col, func, select, tuple_
 from sqlmodel.sql.expression import SelectOfScalar
 
 from mastline.core.limits import RETENTION_PERIOD
@@ -15,17 +16,20 @@ RETAINED_AUDIT_COUNT = 2
 
 def select_expired_task_ids(now: datetime) -> SelectOfScalar[UUID]:
     retention_start = now - RETENTION_PERIOD
-    rank = func.row_number().over(
-        partition_by=col(ScheduledTask.site_id),
-        order_by=(col(ScheduledTask.submitted_at).desc(), col(ScheduledTask.id)),
+    later_task = aliased(ScheduledTask)
+    later_audit_count = (
+        select(func.count())
+        .where(
+            col(later_task.site_id) == ScheduledTask.site_id,
+            _is_finished_audit(later_task),
+            tuple_(col(later_task.submitted_at), col(later_task.id))
+            > tuple_(col(ScheduledTask.submitted_at), col(ScheduledTask.id)),
+        )
+        .correlate(ScheduledTask)
+        .scalar_subquery()
     )
-    ranked_audits = (
-        select(col(ScheduledTask.id), rank.label("rank"))
-        .where(ScheduledTask.type == "audit", ScheduledTask.status == "done")
-        .subquery()
-    )
-    is_retained_audit = exists().where(
-        ranked_audits.c.id == ScheduledTask.id, ranked_audits.c.rank <= RETAINED_AUDIT_COUNT
+    is_retained_audit = and_(
+        _is_finished_audit(ScheduledTask), later_audit_count < RETAINED_AUDIT_COUNT
     )
     has_recent_submission = (
         exists()
@@ -44,3 +48,7 @@ def select_expired_submission_ids(now: datetime) -> SelectOfScalar[UUID]:
     return select(TaskSubmission.id).where(
         col(TaskSubmission.task_id).in_(select_expired_task_ids(now))
     )
+
+
+def _is_finished_audit(task: type[ScheduledTask]) -> ColumnElement[bool]:
+    return and_(task.type == "audit", task.status == "done")

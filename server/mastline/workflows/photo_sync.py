@@ -3,9 +3,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import union_all
+from sqlalchemy import CompoundSelect, union_all
 from sqlmodel import col, select
-from sqlmodel.sql.expression import SelectOfScalar
 
 from mastline.changes.entities import ReplicatedEntity, build_model_loader
 from mastline.fuel.sync import select_expired_fill_ids
@@ -15,11 +14,15 @@ from mastline.tasks.retention import select_expired_task_ids
 from mastline.tickets.sync import select_expired_ticket_ids
 
 
-def select_expired_photo_ids(now: datetime) -> SelectOfScalar[UUID]:
-    expired_owner_ids = union_all(
-        select_expired_ticket_ids(now), select_expired_task_ids(now), select_expired_fill_ids(now)
+def select_expired_photo_ids(now: datetime) -> CompoundSelect[UUID]:
+    """One branch per type of owner, so that a check of a few photos reads only their owners."""
+    owner_selectors = (select_expired_ticket_ids, select_expired_task_ids, select_expired_fill_ids)
+    return union_all(
+        *(
+            select(Photo.id).where(col(Photo.owner_id).in_(select_owner_ids(now)))
+            for select_owner_ids in owner_selectors
+        )
     )
-    return select(Photo.id).where(col(Photo.owner_id).in_(expired_owner_ids))
 
 
 ENTITIES = [
