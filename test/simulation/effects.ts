@@ -180,6 +180,13 @@ export async function checkEffects(
       }
       continue;
     }
+    // A grouped task notification becomes unread again when another task joins it.
+    if (
+      key.startsWith('notification/') &&
+      String(row.kind).startsWith('task_')
+    ) {
+      continue;
+    }
     for (const [column, expected] of Object.entries(columns)) {
       if (
         expected === NOT_NULL

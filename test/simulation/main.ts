@@ -18,6 +18,8 @@ const MIN_COVERAGE_SEED_COUNT = 100;
 /** They run without idempotency, until one detects it. */
 const CONTROL_SEEDS = [-1, -2, -3, -4, -5, -6];
 
+const PROGRESS_INTERVAL = 50;
+
 const countSchema = z.coerce.number().int().positive();
 const optionsSchema = z.object({
   seeds: countSchema.default(12),
@@ -172,7 +174,7 @@ async function main(): Promise<void> {
       );
       addCounts(refusalCounts, ledger.refusals);
       reportResult(`seed ${seed}`, ledger.violations);
-      if (seed % 100 === 0) {
+      if (seed % PROGRESS_INTERVAL === 0) {
         console.log(`Finished seed ${seed}`);
       }
     });

@@ -9,7 +9,7 @@ from mastline.changes.access import has_recent_site_access
 from mastline.changes.context import UserWriteContext
 from mastline.models.tickets import DeletedTicket, Ticket, TicketUpdate
 from mastline.sites.lookup import lock_sites
-from mastline.tickets.timeline import add_update
+from mastline.tickets.timeline import add_server_status_change, add_update
 
 
 def remove_ticket(context: UserWriteContext, ticket: Ticket, creation_update: TicketUpdate) -> None:
@@ -31,7 +31,7 @@ def remove_ticket(context: UserWriteContext, ticket: Ticket, creation_update: Ti
 
 
 def restore_deleted_ticket(context: UserWriteContext, ticket_id: UUID) -> None:
-    """Do nothing unless the ticket was deleted from an unarchived site in the actor's scope."""
+    """Do nothing unless the ticket was deleted from a site in the actor's scope."""
     session = context.session
     deleted = session.get(DeletedTicket, ticket_id)
     if deleted is None or not has_recent_site_access(
@@ -40,10 +40,22 @@ def restore_deleted_ticket(context: UserWriteContext, ticket_id: UUID) -> None:
         return
     site = lock_sites(session, [deleted.site_id])[deleted.site_id]
     # A concurrent request may have restored it while this one waited for the lock.
-    if site.archived_at is not None or session.get(TicketUpdate, ticket_id) is not None:
+    if session.get(TicketUpdate, ticket_id) is not None:
         return
-    session.add(Ticket.model_validate(deleted.ticket))
+    ticket = Ticket.model_validate(deleted.ticket)
+    creation_update = TicketUpdate.model_validate(deleted.creation_update)
+    session.add(ticket)
     session.flush()
-    add_update(context, TicketUpdate.model_validate(deleted.creation_update))
+    add_update(context, creation_update)
     session.delete(deleted)
     context.record_change("ticket", ticket_id, site.id)
+    if site.archived_at is not None:
+        # A deleted site has no open tickets.
+        add_server_status_change(
+            context,
+            ticket,
+            {ticket_id: creation_update},
+            kind="cancelled",
+            status_to="cancelled",
+            text="The site was deleted",
+        )

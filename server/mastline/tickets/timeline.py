@@ -50,6 +50,18 @@ def find_assignment(timeline: Timeline, at: datetime) -> TicketUpdate:
     )
 
 
+def collect_possible_assignee_ids(timeline: Timeline, base: TicketUpdate) -> set[UUID | None]:
+    """Return each assignee that a device may have shown with `base`, as assignments arrived."""
+    ancestor_ids = _collect_ancestor_ids(timeline, base)
+    assignments = [update for update in timeline.values() if update.kind in ASSIGNMENT_KINDS]
+    start_time = max(update.at for update in assignments if update.id in ancestor_ids)
+    return {base.assignee_id} | {
+        update.assignee_id
+        for update in assignments
+        if update.base_update_id is not None and start_time <= update.at <= base.at
+    }
+
+
 def add_update(context: WriteContext, update: TicketUpdate) -> None:
     context.session.add(update)
     context.record_change("ticketUpdate", update.id, update.site_id)

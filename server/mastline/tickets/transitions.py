@@ -33,6 +33,7 @@ from mastline.tickets.timeline import (
     Timeline,
     add_server_status_change,
     add_status_change,
+    collect_possible_assignee_ids,
     compute_update_time,
     find_assignment,
     load_timelines,
@@ -135,7 +136,7 @@ def _require_past_assignment(context: UserWriteContext, ticket: Ticket, timeline
 
 def _get_assignee_id(timeline: Timeline, base: TicketUpdate, actor_id: UUID) -> UUID | None:
     """Both a technician who was reassigned while offline and the successor may build on `base`."""
-    if base.assignee_id == actor_id:
+    if actor_id in collect_possible_assignee_ids(timeline, base):
         return actor_id
     return find_assignment(timeline, base.at).assignee_id
 

@@ -14,8 +14,10 @@ from tests.support.tickets import (
     apply_transition,
     build_ticket,
     create_ticket,
+    get_past_time,
     get_ticket,
     list_updates,
+    send_transition,
 )
 
 
@@ -119,6 +121,30 @@ def test_comment_restores_a_deleted_ticket(supervisor, technician, deleted_ticke
         "created",
         "commented",
     ]
+
+
+def test_ticket_of_a_deleted_site_is_restored_as_cancelled(
+    supervisor, technician, site, deleted_ticket
+):
+    supervisor.apply("site.delete", {"id": site["id"]})
+
+    technician.apply("ticket.comment", {"id": deleted_ticket["id"], "text": "Belt is torn"})
+
+    assert get_ticket(supervisor, deleted_ticket)["status"] == "cancelled"
+
+
+def test_resolve_is_accepted_when_an_older_reassignment_arrives_first(
+    organisation, supervisor, technician, site
+):
+    colleague, third_technician = (organisation.create_user("technician") for _ in range(2))
+    ticket = create_ticket(supervisor, site, get_past_time(hours=5), assigneeId=technician.id)
+    base = ticket["id"]
+    start_id = apply_transition(technician, ticket, "start", base=base, at=get_past_time(hours=1))
+    for hours, assignee in [(4, colleague), (3, third_technician)]:
+        at = get_past_time(hours=hours)
+        apply_transition(supervisor, ticket, "assign", base=base, at=at, assigneeId=assignee.id)
+
+    assert send_transition(colleague, ticket, "resolve", base=start_id)["statusCode"] == 200
 
 
 def test_photo_restores_a_deleted_ticket(supervisor, technician, deleted_ticket):
