@@ -1,7 +1,8 @@
-import { getExactText, pressButton } from './support/controls';
+import { getExactText, getField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openMenuEntry, queueRefusedSite } from './support/home';
-import { addTicket, openTicket, takePhoto } from './support/tickets';
+import { openSite } from './support/sites';
+import { takePhoto } from './support/tickets';
 
 test('a refused site is edited and sent from the sync queue', async ({
   organisation,
@@ -62,16 +63,19 @@ test('a form interrupted by a restart reopens from Drafts', async ({
   );
 });
 
-test('a refused update keeps its text and photo readable', async ({
+test('an update of a refused ticket keeps its text and photo readable', async ({
   organisation,
   openPhone,
 }) => {
   const site = await organisation.addSite();
-  const ticketId = await addTicket(organisation.admin, { siteId: site.id });
   const phone = await openPhone(organisation.admin);
   const { page } = phone;
-  await openTicket(phone);
+  await openSite(page, site.code, 'Tickets');
   await phone.setOffline(true);
+  await pressButton(phone, 'Raise ticket');
+  await getField(phone, 'Title').fill('Generator failed to start');
+  await page.getByRole('radio', { name: 'Major' }).click();
+  await pressButton(phone, 'Raise ticket');
   await pressButton(phone, 'Add update');
   await page
     .getByLabel('Update', { exact: true })
@@ -80,9 +84,10 @@ test('a refused update keeps its text and photo readable', async ({
   await pressButton(phone, 'Save update');
   await page.getByRole('heading', { name: 'Timeline' }).waitFor();
   await pressButton(phone, 'Back');
-  await organisation.admin.api.sendMutation('ticket.delete', { id: ticketId });
+  await pressButton(phone, 'Back');
+  await organisation.admin.api.sendMutation('site.delete', { id: site.id });
   await phone.setOffline(false);
-  await pressButton(phone, '1 change could not be sent');
+  await pressButton(phone, /could not be sent$/);
 
   await page.getByRole('button', { name: /^Update ticket/ }).click();
 
