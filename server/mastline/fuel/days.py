@@ -1,9 +1,11 @@
 """Loads daily consumption: the sensor's stored days, completed from the levels people recorded."""
 
+from bisect import bisect_left, bisect_right
 from collections import defaultdict
 from collections.abc import Collection
-from dataclasses import dataclass, fields
+from dataclasses import dataclass, fields, replace
 from datetime import date, datetime, timedelta, tzinfo
+from typing import Self
 from uuid import UUID
 
 from sqlalchemy import text
@@ -19,6 +21,8 @@ from mastline.fuel.rules.consumption import (
 
 # How far outside a period its surrounding recorded levels are looked for.
 MAX_LEVEL_INTERVAL = timedelta(days=120)
+# Covers the offset of any time zone.
+ONE_DAY = timedelta(days=1)
 
 SELECT_SENSOR_DAYS = text(f"""
     SELECT site_id, {", ".join(field.name for field in fields(DayFigures))}
@@ -50,6 +54,13 @@ class FuelHistory:
     sensor_days: list[DayFigures]
     known_levels: list[KnownLevel]
 
+    def narrow_to_period(self, start_at: datetime, end_at: datetime) -> Self:
+        """Keep the levels within a day of the period, and the nearest one on each side of those."""
+        times_s = [level.at_s for level in self.known_levels]
+        start_index = max(0, bisect_left(times_s, (start_at - ONE_DAY).timestamp()) - 1)
+        stop_index = bisect_right(times_s, (end_at + ONE_DAY).timestamp()) + 1
+        return replace(self, known_levels=self.known_levels[start_index:stop_index])
+
     def compute_days(self, zone: tzinfo) -> list[DayFigures]:
         return merge_days(self.sensor_days, compute_recorded_days(self.known_levels, zone))
 
@@ -78,9 +89,8 @@ def load_fuel_histories(
     session: Session, site_ids: Collection[UUID], start_at: datetime, end_at: datetime
 ) -> dict[UUID, FuelHistory]:
     """Load what the days from `start_at` to `end_at` depend on; it can give other days too."""
-    one_day = timedelta(days=1)
     sensor_days = load_sensor_days(
-        session, site_ids, start_at.date() - one_day, end_at.date() + one_day
+        session, site_ids, start_at.date() - ONE_DAY, end_at.date() + ONE_DAY
     )
     known_levels: dict[UUID, list[KnownLevel]] = defaultdict(list)
     for site_id, *values in session.connection().execute(

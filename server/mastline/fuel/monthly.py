@@ -70,7 +70,8 @@ def summarise_month(
         histories = load_fuel_histories(session, chunk_ids, start_at, end_at)
         fill_totals = _load_fill_totals(session, chunk_ids, first_day, stop_day)
         for site_id, code, name, time_zone in chunk:
-            history, totals = histories[site_id], fill_totals.get(site_id, FillTotals())
+            history = histories[site_id].narrow_to_period(start_at, end_at)
+            totals = fill_totals.get(site_id, FillTotals())
             days = [
                 figures
                 for figures in history.compute_days(ZoneInfo(time_zone))

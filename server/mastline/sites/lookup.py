@@ -27,9 +27,16 @@ LOCK_SITES = (
     .with_for_update(key_share=True)
     .execution_options(populate_existing=True)
 )
+# One index probe per code. With `code_key = ANY(...)`, the planner scans all of the organisation's
+# sites until it has statistics, as after a first import.
 LOCK_SITE_SUMMARIES = text("""
-    SELECT code_key, id, code, name FROM site
-    WHERE org_id = :org_id AND code_key = ANY(:code_keys) AND archived_at IS NULL
+    SELECT code_key, id, code, name, archived_at FROM site
+    WHERE id = ANY(ARRAY(
+        SELECT (
+            SELECT id FROM site WHERE org_id = :org_id AND code_key = key AND archived_at IS NULL
+        )
+        FROM unnest(CAST(:code_keys AS text[])) AS key
+    ))
     ORDER BY id FOR NO KEY UPDATE
 """)
 
@@ -52,7 +59,12 @@ def lock_site_summaries(context: WriteContext, codes: Collection[str]) -> dict[s
         LOCK_SITE_SUMMARIES,
         {"org_id": context.org_id, "code_keys": list({build_code_key(code) for code in codes})},
     )
-    return {key: SiteSummary(site_id, code, name) for key, site_id, code, name in rows.all()}
+    # A site can be archived while this waits for its lock.
+    return {
+        key: SiteSummary(site_id, code, name)
+        for key, site_id, code, name, archived_at in rows.all()
+        if archived_at is None
+    }
 
 
 def lock_site(context: UserWriteContext, site_id: UUID) -> Site:
