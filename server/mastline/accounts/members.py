@@ -3,8 +3,6 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from psycopg.errors import UniqueViolation
-from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, select
 
 from mastline.accounts.codes import IssuedCode, expire_codes, issue_code
@@ -12,7 +10,7 @@ from mastline.accounts.lookup import get_managed_region
 from mastline.accounts.permissions import build_member_not_managed_error, can_hold_member_code
 from mastline.accounts.schemas import InvitationRequest
 from mastline.changes.context import UserWriteContext, WriteContext
-from mastline.core.database import acquire_advisory_lock
+from mastline.core.database import acquire_advisory_lock, flush_unique
 from mastline.core.errors import ConflictError, InvalidInputError, NotFoundError
 from mastline.models.accounts import CodePurpose, User
 
@@ -33,14 +31,10 @@ def get_member(context: UserWriteContext, user_id: UUID) -> User:
 
 def add_user(context: WriteContext, user: User) -> None:
     context.session.add(user)
-    try:
-        context.session.flush()
-    except IntegrityError as error:
-        if not isinstance(error.orig, UniqueViolation):
-            raise
-        raise ConflictError(
-            "email_in_use", "Someone already has an account with this email address"
-        ) from error
+    conflict = ConflictError(
+        "email_in_use", "Someone already has an account with this email address"
+    )
+    flush_unique(context.session, conflict)
     context.record_change("user", user.id, context.org_id)
     context.invalidate_user_access(user.id)
 

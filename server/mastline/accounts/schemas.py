@@ -9,7 +9,14 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from mastline.changes.entities import Record
 from mastline.changes.mutations import Mutation, TargetPayload
-from mastline.core.schemas import ApiModel, Code, Name, OptionalName, WithoutNul, omittable
+from mastline.core.schemas import (
+    ApiModel,
+    Code,
+    Name,
+    OptionalName,
+    WithoutNul,
+    create_omittable_field,
+)
 from mastline.models.accounts import Role
 from mastline.models.notifications import NotificationKind
 
@@ -81,9 +88,9 @@ class UserRecord(Record):
 
 
 class UserUpdatePayload(TargetPayload):
-    name: Name = omittable()
-    muted_notification_kinds: NotificationKinds = omittable()
-    push_token: OptionalName | None = omittable()
+    name: Name = create_omittable_field()
+    muted_notification_kinds: NotificationKinds = create_omittable_field()
+    push_token: OptionalName | None = create_omittable_field()
 
 
 class UserUpdateMutation(Mutation):
@@ -141,10 +148,10 @@ class IssuedCodeResponse(ApiModel):
 
 
 class MemberUpdateRequest(ApiModel):
-    name: Name = omittable()
-    role: Role = omittable()
-    is_admin: bool = omittable()
-    region_ids: RegionIds = omittable()
+    name: Name = create_omittable_field()
+    role: Role = create_omittable_field()
+    is_admin: bool = create_omittable_field()
+    region_ids: RegionIds = create_omittable_field()
 
 
 class RegionCreateRequest(ApiModel):
@@ -153,8 +160,8 @@ class RegionCreateRequest(ApiModel):
 
 
 class RegionUpdateRequest(ApiModel):
-    name: Name = omittable()
-    time_zone: TimeZoneName = omittable()
+    name: Name = create_omittable_field()
+    time_zone: TimeZoneName = create_omittable_field()
 
 
 class ApiKeyCreateRequest(ApiModel):

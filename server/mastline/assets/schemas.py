@@ -4,7 +4,7 @@ from uuid import UUID
 
 from mastline.changes.entities import Record
 from mastline.changes.mutations import Mutation, TargetPayload
-from mastline.core.schemas import ApiModel, CalendarDate, Name, OptionalName, omittable
+from mastline.core.schemas import ApiModel, CalendarDate, Name, OptionalName, create_omittable_field
 from mastline.models.assets import AssetCategory, AssetEventKind, AssetStatus, AuditResult
 
 
@@ -77,13 +77,13 @@ class AssetCreatePayload(ApiModel):
 
 
 class AssetUpdatePayload(TargetPayload):
-    site_id: UUID = omittable()
-    category: AssetCategory = omittable()
-    type: Name = omittable()
-    serial: OptionalName = omittable()
-    make: OptionalName = omittable()
-    installed_on: CalendarDate | None = omittable()
-    status: AssetStatus = omittable()
+    site_id: UUID = create_omittable_field()
+    category: AssetCategory = create_omittable_field()
+    type: Name = create_omittable_field()
+    serial: OptionalName = create_omittable_field()
+    make: OptionalName = create_omittable_field()
+    installed_on: CalendarDate | None = create_omittable_field()
+    status: AssetStatus = create_omittable_field()
 
 
 class AssetCreateMutation(Mutation):

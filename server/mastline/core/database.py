@@ -7,6 +7,7 @@ from typing import Annotated, Any
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
+from psycopg.errors import UniqueViolation
 from pydantic_core import to_json
 from sqlalchemy import (
     ARRAY,
@@ -20,8 +21,10 @@ from sqlalchemy import (
     make_url,
     text,
 )
+from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, col, create_engine, select
 
+from mastline.core.errors import ConflictError
 from mastline.core.settings import get_database_url
 
 MAX_REQUEST_SESSION_COUNT = 10
@@ -75,6 +78,16 @@ def match_parameter(column: Any, name: str) -> ColumnElement[bool]:  # noqa: ANN
     attribute: Any = col(column)
     condition: ColumnElement[bool] = attribute == any_(bindparam(name, type_=ARRAY(attribute.type)))
     return condition
+
+
+def flush_unique(session: Session, conflict: ConflictError) -> None:
+    """Flush `session`, and raise `conflict` if a row violates a unique constraint."""
+    try:
+        session.flush()
+    except IntegrityError as error:
+        if isinstance(error.orig, UniqueViolation):
+            raise conflict from error
+        raise
 
 
 def encode_rows(rows: Sequence[object]) -> str:

@@ -32,7 +32,7 @@ class ApiModel(BaseModel):
     )
 
 
-def omittable() -> Any:  # noqa: ANN401
+def create_omittable_field() -> Any:  # noqa: ANN401
     """Declare a field of a partial update: it may be absent, but null only if its type allows."""
     return Field(default_factory=lambda: None)
 

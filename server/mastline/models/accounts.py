@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import String
 from sqlmodel import Field
 
-from mastline.models.base import Table, text_list_field, uuid_list_field
+from mastline.models.base import Table, create_text_list_field, create_uuid_list_field
 
 Role = Literal["technician", "supervisor"]
 CodePurpose = Literal["invitation", "password_reset"]
@@ -38,13 +38,13 @@ class User(Table, table=True):
     email: str = Field(unique=True)
     role: Role = Field(sa_type=String)
     is_admin: bool = False
-    region_ids: list[UUID] = uuid_list_field()
+    region_ids: list[UUID] = create_uuid_list_field()
     active: bool = True
     # Null until the invitation is accepted.
     password_hash: str | None = None
     push_token: str | None = None
     # Notification kinds that show no banner and send no email.
-    muted_notification_kinds: list[str] = text_list_field()
+    muted_notification_kinds: list[str] = create_text_list_field()
     created_at: datetime
 
     @property

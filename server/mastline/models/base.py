@@ -18,13 +18,13 @@ class Table(SQLModel):
     """Base of every table, so that the naming convention is set before any is defined."""
 
 
-def uuid_list_field() -> Any:  # noqa: ANN401
+def create_uuid_list_field() -> Any:  # noqa: ANN401
     return Field(default_factory=list, sa_column=Column(ARRAY(Uuid), nullable=False))
 
 
-def json_field(*, nullable: bool = False) -> Any:  # noqa: ANN401
+def create_json_field(*, nullable: bool = False) -> Any:  # noqa: ANN401
     return Field(default=None, sa_column=Column(JSONB(none_as_null=True), nullable=nullable))
 
 
-def text_list_field() -> Any:  # noqa: ANN401
+def create_text_list_field() -> Any:  # noqa: ANN401
     return Field(default_factory=list, sa_column=Column(ARRAY(String), nullable=False))

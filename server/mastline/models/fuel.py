@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Index, text
 from sqlmodel import Field
 
-from mastline.models.base import Table, json_field
+from mastline.models.base import Table, create_json_field
 from mastline.models.readings import Validated
 
 
@@ -48,7 +48,7 @@ class FuelFill(Validated, table=True):
     measured_litres: float | None = None
     sensor_tolerance_litres: float | None = None
 
-    checks: list[dict[str, Any]] = json_field()
+    checks: list[dict[str, Any]] = create_json_field()
     has_been_approved: bool = False
 
 
@@ -77,7 +77,7 @@ class FuelAudit(Table, table=True):
     hour_meter: float
     tank_capacity_l: float
     # An `AuditLedger`; null for the site's first audit.
-    ledger: dict[str, Any] | None = json_field(nullable=True)
+    ledger: dict[str, Any] | None = create_json_field(nullable=True)
 
 
 class SensorDay(Table, table=True):
@@ -108,4 +108,4 @@ class FuelAnalysis(Table, table=True):
     sensor_level_at: datetime | None = None
     sensor_fault_since: datetime | None = None
     # A `SiteConsumptionRecord`.
-    consumption: dict[str, Any] | None = json_field(nullable=True)
+    consumption: dict[str, Any] | None = create_json_field(nullable=True)

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ARRAY, BigInteger, Column, Index, String, text
 from sqlmodel import Field
 
-from mastline.models.base import Table, json_field
+from mastline.models.base import Table, create_json_field
 
 ReadingSource = Literal["integration", "manual"]
 Validation = Literal["pending", "approved", "rejected", "flagged"]
@@ -77,7 +77,7 @@ class PowerReading(Validated, table=True):
     lat: float | None = None
     lng: float | None = None
     distance_m: float | None = None
-    flags: list[dict[str, Any]] | None = json_field(nullable=True)
+    flags: list[dict[str, Any]] | None = create_json_field(nullable=True)
     # Names of the columns above that no baseline, level or analysis may use.
     excluded_measures: list[str] | None = Field(default=None, sa_column=Column(ARRAY(String)))
     # True for manual readings and validation queue entries; other telemetry stays on the server.

@@ -6,7 +6,7 @@ from sqlalchemy import Index, String, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
-from mastline.models.base import Table, json_field, uuid_list_field
+from mastline.models.base import Table, create_json_field, create_uuid_list_field
 
 TaskType = Literal["pm", "audit"]
 TaskStatus = Literal["scheduled", "in_progress", "done", "missed", "cancelled"]
@@ -33,7 +33,7 @@ class ChecklistVersion(Table, table=True):
     id: UUID = Field(primary_key=True)
     template_id: UUID = Field(foreign_key="checklist_template.id")
     version: int
-    items: list[dict[str, Any]] = json_field()
+    items: list[dict[str, Any]] = create_json_field()
     created_at: datetime
 
 
@@ -52,7 +52,7 @@ class ScheduledTask(Table, table=True):
     template_id: UUID = Field(foreign_key="checklist_template.id")
     assignee_id: UUID | None = Field(default=None, foreign_key="user_account.id")
     # These users may still send work that they did offline.
-    former_assignee_ids: list[UUID] = uuid_list_field()
+    former_assignee_ids: list[UUID] = create_uuid_list_field()
     due_on: date
     repeat_days: int
     series_id: UUID
@@ -73,7 +73,7 @@ class ScheduledTask(Table, table=True):
     submitted_by: UUID | None = Field(default=None, foreign_key="user_account.id")
     submitted_at: datetime | None = None
     answers: dict[str, Any] = Field(default_factory=dict, sa_type=JSONB)
-    photo_ids: list[UUID] = uuid_list_field()
+    photo_ids: list[UUID] = create_uuid_list_field()
 
     def add_former_assignee(self, user_id: UUID) -> None:
         if user_id not in self.former_assignee_ids:
@@ -112,9 +112,9 @@ class TaskSubmission(Table, table=True):
     site_id: UUID = Field(foreign_key="site.id")
     user_id: UUID = Field(foreign_key="user_account.id")
     template_version_id: UUID = Field(foreign_key="checklist_version.id")
-    answers: dict[str, Any] = json_field()
-    photo_ids: list[UUID] = uuid_list_field()
-    audit: dict[str, Any] | None = json_field(nullable=True)
+    answers: dict[str, Any] = create_json_field()
+    photo_ids: list[UUID] = create_uuid_list_field()
+    audit: dict[str, Any] | None = create_json_field(nullable=True)
     started_at: datetime | None = None
     start_lat: float | None = None
     start_lng: float | None = None

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Index, String, text
 from sqlmodel import Field
 
-from mastline.models.base import Severity, Table, json_field, uuid_list_field
+from mastline.models.base import Severity, Table, create_json_field, create_uuid_list_field
 
 TicketStatus = Literal["open", "assigned", "in_progress", "resolved", "closed", "cancelled"]
 TicketSource = Literal["auto", "web", "mobile"]
@@ -72,8 +72,8 @@ class DeletedTicket(Table, table=True):
 
     id: UUID = Field(primary_key=True)
     site_id: UUID = Field(foreign_key="site.id")
-    ticket: dict[str, Any] = json_field()
-    creation_update: dict[str, Any] = json_field()
+    ticket: dict[str, Any] = create_json_field()
+    creation_update: dict[str, Any] = create_json_field()
 
 
 class TicketCounter(Table, table=True):
@@ -101,7 +101,7 @@ class TicketUpdate(Table, table=True):
     author_id: UUID | None = Field(default=None, foreign_key="user_account.id")
     kind: TicketUpdateKind = Field(sa_type=String)
     text: str = ""
-    photo_ids: list[UUID] = uuid_list_field()
+    photo_ids: list[UUID] = create_uuid_list_field()
     status_to: TicketStatus | None = Field(default=None, sa_type=String)
     # The status change that this one follows. Null if it was unknown, and for the first one.
     base_update_id: UUID | None = None

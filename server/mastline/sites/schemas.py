@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 
 from mastline.changes.entities import Record
 from mastline.changes.mutations import Mutation, TargetPayload
-from mastline.core.schemas import ApiModel, Code, Latitude, Longitude, Name, omittable
+from mastline.core.schemas import ApiModel, Code, Latitude, Longitude, Name, create_omittable_field
 
 # The fuel checks divide by the capacity, so one near 0 would overflow.
 MIN_TANK_CAPACITY_L = 10
@@ -50,14 +50,14 @@ class SiteCreatePayload(ApiModel):
 
 
 class SiteUpdatePayload(TargetPayload):
-    code: Code = omittable()
-    name: Name = omittable()
-    region_id: UUID = omittable()
-    technician_id: UUID | None = omittable()
-    lat: Latitude = omittable()
-    lng: Longitude = omittable()
-    tank_capacity_l: TankCapacity = omittable()
-    burn_rate_lph: BurnRate | None = omittable()
+    code: Code = create_omittable_field()
+    name: Name = create_omittable_field()
+    region_id: UUID = create_omittable_field()
+    technician_id: UUID | None = create_omittable_field()
+    lat: Latitude = create_omittable_field()
+    lng: Longitude = create_omittable_field()
+    tank_capacity_l: TankCapacity = create_omittable_field()
+    burn_rate_lph: BurnRate | None = create_omittable_field()
 
 
 class SiteCreateMutation(Mutation):

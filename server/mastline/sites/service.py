@@ -1,9 +1,7 @@
-from psycopg.errors import UniqueViolation
-from sqlalchemy.exc import IntegrityError
-
 from mastline.accounts.lookup import get_assignable_technician, get_managed_region
 from mastline.changes.context import UserWriteContext
 from mastline.changes.mutations import require_unused_id
+from mastline.core.database import flush_unique
 from mastline.core.errors import ConflictError
 from mastline.models.accounts import Organisation, User
 from mastline.models.sites import Site, build_code_key
@@ -46,13 +44,9 @@ def _save_site(context: UserWriteContext, site: Site) -> None:
     code = site.code
     site.code_key = build_code_key(code)
     context.session.add(site)
-    try:
-        context.session.flush()
-    except IntegrityError as error:
-        if not isinstance(error.orig, UniqueViolation):
-            raise
-        raise ConflictError(
-            "site_code_in_use", f"Another site already has the code {code}", f"code={code!r}"
-        ) from error
+    conflict = ConflictError(
+        "site_code_in_use", f"Another site already has the code {code}", f"code={code!r}"
+    )
+    flush_unique(context.session, conflict)
     context.record_change("site", site.id, site.id)
     context.invalidate_site_access(site.id)

@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field, StrictBool, model_validator
 
 from mastline.changes.entities import Record
 from mastline.changes.mutations import Mutation, TargetPayload
-from mastline.core.schemas import ApiModel, Code, Name, OptionalName, Text, omittable
+from mastline.core.schemas import ApiModel, Code, Name, OptionalName, Text, create_omittable_field
 from mastline.photos.schemas import PhotoIds
 
 MAX_ITEM_COUNT = 200
@@ -104,8 +104,8 @@ class ChecklistTemplateCreatePayload(ApiModel):
 class ChecklistTemplateUpdatePayload(TargetPayload):
     """Sending `items` adds a version that has the mutation's id."""
 
-    name: Name = omittable()
-    items: ChecklistItems = omittable()
+    name: Name = create_omittable_field()
+    items: ChecklistItems = create_omittable_field()
 
 
 class ChecklistTemplateCreateMutation(Mutation):

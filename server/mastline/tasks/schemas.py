@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field
 from mastline.assets.schemas import AssetCheck, AuditedAsset
 from mastline.changes.entities import Record
 from mastline.changes.mutations import Mutation, TargetPayload
-from mastline.core.schemas import ApiModel, CalendarDate, Code, omittable
+from mastline.core.schemas import ApiModel, CalendarDate, Code, create_omittable_field
 from mastline.fuel.schemas import HourMeter, LevelPct
 from mastline.models.tasks import TaskStatus, TaskType
 from mastline.photos.schemas import PhotoRecord
@@ -92,9 +92,9 @@ class TaskCreatePayload(ApiModel):
 
 
 class TaskUpdatePayload(TargetPayload):
-    assignee_id: UUID | None = omittable()
-    due_on: CalendarDate = omittable()
-    repeat_days: RepeatDays = omittable()
+    assignee_id: UUID | None = create_omittable_field()
+    due_on: CalendarDate = create_omittable_field()
+    repeat_days: RepeatDays = create_omittable_field()
 
 
 class TaskStartPayload(TargetPayload):

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from mastline.changes.entities import Record
 from mastline.changes.mutations import Mutation, TargetPayload
-from mastline.core.schemas import ApiModel, Name, RequiredText, Text, omittable
+from mastline.core.schemas import ApiModel, Name, RequiredText, Text, create_omittable_field
 from mastline.models.base import Severity
 from mastline.models.tickets import TicketSource, TicketStatus, TicketUpdateKind
 from mastline.photos.schemas import PhotoIds, PhotoRecord
@@ -59,10 +59,10 @@ class TicketCreatePayload(ApiModel):
 
 
 class TicketEditPayload(TargetPayload):
-    title: Name = omittable()
-    description: Text = omittable()
-    severity: Severity = omittable()
-    asset_id: UUID | None = omittable()
+    title: Name = create_omittable_field()
+    description: Text = create_omittable_field()
+    severity: Severity = create_omittable_field()
+    asset_id: UUID | None = create_omittable_field()
 
 
 class TicketCommentPayload(TargetPayload):

@@ -38,7 +38,7 @@ class ImportField:
         return [normalise_name(name) for name in (*self.common_names.split(","), self.label)]
 
 
-def name_columns(cells: Sequence[Cell]) -> list[str]:
+def build_column_names(cells: Sequence[Cell]) -> list[str]:
     """Give each column a unique header; a blank or repeated one is named by its letter."""
     headers = []
     counts: Counter[str] = Counter()

@@ -10,9 +10,9 @@ from mastline.imports.reading.cells import Cell, clean_cell, quote_value
 from mastline.imports.reading.columns import (
     ColumnMapping,
     ImportField,
+    build_column_names,
     find_header,
     match_columns,
-    name_columns,
 )
 from mastline.imports.reading.dates import DateOrder
 from mastline.imports.reading.errors import FileTooLargeError, UnreadableFileError
@@ -114,7 +114,9 @@ def _list_header_candidates(source: RowSource) -> list[tuple[int, list[str]]]:
     with suppress(UnreadableFileError):
         for row_number, cells in islice(iterate_filled_rows(source), HEADER_SEARCH_ROW_COUNT):
             rows.append((row_number, cells[:MAX_COLUMN_COUNT]))
-    return [(row_number, name_columns(cells)) for row_number, cells in rows if _is_header(cells)]
+    return [
+        (row_number, build_column_names(cells)) for row_number, cells in rows if _is_header(cells)
+    ]
 
 
 def _is_header(cells: Sequence[Cell]) -> bool:
