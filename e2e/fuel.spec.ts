@@ -1,11 +1,10 @@
 import { runServerCommand } from '../dev/server/server';
 import { HOUR_MS } from '../src/utils/durations';
-import { getText } from './support/controls';
+import { getText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   buildLevelStep,
   enterFill,
-  getButton,
   openFillForm,
   postFill,
 } from './support/fuel';
@@ -30,12 +29,13 @@ test('acceptance check 6: 300 L with levels 20% to 30% in a 1,000 L tank is flag
   openPhone,
 }) => {
   const { technician, site } = await addStaffedSite(organisation);
-  const { page } = await openPhone(technician);
+  const phone = await openPhone(technician);
+  const { page } = phone;
   await openFillForm(page, site.code);
-  await enterFill(page, MISMATCHED_FILL);
+  await enterFill(phone, MISMATCHED_FILL);
 
-  await getButton(page, 'Save fuel fill').click();
-  await getButton(page, 'Save for review').click();
+  await pressButton(phone, 'Save fuel fill');
+  await pressButton(phone, 'Save for review');
 
   await expect(
     page.getByText('Flagged. A supervisor will review it.'),
@@ -56,8 +56,8 @@ test('a fill recorded offline arrives with its receipt and is approved', async (
   const { page } = phone;
   await openFillForm(page, site.code);
   await phone.setOffline(true);
-  await enterFill(page, MATCHING_FILL);
-  await getButton(page, 'Save fuel fill').click();
+  await enterFill(phone, MATCHING_FILL);
+  await pressButton(phone, 'Save fuel fill');
   await expect(getText(phone, '1 change waiting to sync')).toBeVisible();
 
   await phone.setOffline(false);
@@ -76,13 +76,14 @@ test('a rejection reaches the author with its reason', async ({
 }) => {
   const { technician, site } = await addStaffedSite(organisation);
   await postFill(technician, site.id, MISMATCHED_FILL);
-  const { page } = await openPhone(organisation.admin);
+  const phone = await openPhone(organisation.admin);
+  const { page } = phone;
   await getTile(page, 'To validate', 1).click();
   await page.getByRole('button', { name: 'Fuel fill, 300 L' }).click();
 
-  await getButton(page, 'Reject').click();
+  await pressButton(phone, 'Reject');
   await page.getByLabel('Reason').fill('The waybill says 100 L');
-  await getButton(page, 'Reject fuel fill').click();
+  await pressButton(phone, 'Reject fuel fill');
 
   await expect(page.getByText('Nothing to validate')).toBeVisible();
   const author = await openPhone(technician);
@@ -137,14 +138,15 @@ test('a manual reading sets the tank level of a site without a sensor', async ({
   openPhone,
 }) => {
   const { technician, site } = await addStaffedSite(organisation);
-  const { page } = await openPhone(technician);
+  const phone = await openPhone(technician);
+  const { page } = phone;
   await openSite(page, site.code, 'Fuel & Power');
-  await getButton(page, 'Add reading').click();
+  await pressButton(phone, 'Add reading');
   await page.getByLabel('Fuel level').fill('42,5');
 
-  await getButton(page, 'Save reading').click();
+  await pressButton(phone, 'Save reading');
 
   await expect(page.getByText('Approved automatically')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(phone, 'Back');
   await expect(page.getByText('425 L of 1,000 L')).toBeVisible();
 });

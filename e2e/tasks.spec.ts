@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   arrangeTask,
@@ -6,7 +7,6 @@ import {
   getChoice,
   openTask,
   openTasksTab,
-  pressButton,
   VOLTAGE_ITEM,
 } from './support/tasks';
 
@@ -22,7 +22,7 @@ test('acceptance check 7: a checklist cannot be started without location', async
   await phone.setDevice({ locationStatus: 'denied' });
   await openTask(page, 'Generator service');
 
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Start');
 
   await expect(
     page.getByText('Location is required to record site work'),
@@ -42,14 +42,15 @@ test('acceptance check 8: 75 in a range of 40–60 is refused until it has a com
   const { technician } = await arrangeTask(organisation, {
     items: [VOLTAGE_ITEM],
   });
-  const { page } = await openPhone(technician);
+  const phone = await openPhone(technician);
+  const { page } = phone;
   await openTask(page, 'Generator service');
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Start');
   await page
     .getByRole('textbox', { name: '1. Battery bank voltage' })
     .fill('75');
 
-  await pressButton(page, 'Submit');
+  await pressButton(phone, 'Submit');
 
   await expect(
     page.getByText(
@@ -57,7 +58,7 @@ test('acceptance check 8: 75 in a range of 40–60 is refused until it has a com
     ),
   ).toBeVisible();
   await page.getByLabel('Comment on item 1').fill('Charger stuck in boost');
-  await pressButton(page, 'Submit');
+  await pressButton(phone, 'Submit');
   await expect
     .poll(() => technician.api.listRecords('taskSubmission'))
     .toMatchObject([
@@ -82,24 +83,25 @@ test('acceptance check 9: submitting a task that repeats every 30 days schedules
   const supervisorPhone = await openPhone(admin);
   const supervisorPage = supervisorPhone.page;
   await openTasksTab(supervisorPage);
-  await pressButton(supervisorPage, 'Schedule');
-  await pressButton(supervisorPage, 'Checklist');
+  await pressButton(supervisorPhone, 'Schedule');
+  await pressButton(supervisorPhone, 'Checklist');
   await supervisorPage
     .getByRole('radio', { name: 'Generator service' })
     .click();
-  await pressButton(supervisorPage, 'Sites');
+  await pressButton(supervisorPhone, 'Sites');
   await supervisorPage.getByRole('checkbox', { name: 'TWR-0142' }).click();
-  await pressButton(supervisorPage, 'Done');
-  await pressButton(supervisorPage, 'Due date');
+  await pressButton(supervisorPhone, 'Done');
+  await pressButton(supervisorPhone, 'Due date');
   await supervisorPhone.chooseDate('2040-03-01');
   await supervisorPage.getByLabel('Repeat every').fill('30');
-  await pressButton(supervisorPage, 'Schedule task');
-  const { page } = await openPhone(technician);
+  await pressButton(supervisorPhone, 'Schedule task');
+  const phone = await openPhone(technician);
+  const { page } = phone;
   await openTask(page, 'Generator service');
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Start');
   await getChoice(page, 'Check 1', 'Yes').click();
 
-  await pressButton(page, 'Submit');
+  await pressButton(phone, 'Submit');
 
   await expect(
     supervisorPage.getByRole('button', { name: 'Next task: 31 Mar 2040' }),
@@ -121,7 +123,7 @@ test('a run that is ended after 12 of 20 answers reopens with all 12', async ({
   const phone = await openPhone(technician);
   const { page } = phone;
   await openTask(page, 'Generator service');
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Start');
   for (let index = 0; index < 12; index++) {
     await page.getByRole('radio', { name: 'Yes' }).nth(index).click();
   }
@@ -129,7 +131,7 @@ test('a run that is ended after 12 of 20 answers reopens with all 12', async ({
 
   await phone.restart();
   await openTask(page, 'Generator service');
-  await pressButton(page, 'Continue');
+  await pressButton(phone, 'Continue');
 
   await expect(page.getByText('12 of 20 answered')).toBeVisible();
   await expect(
@@ -146,12 +148,13 @@ test('Submit scrolls to the first unmet item of 200', async ({
     required: index >= 149,
   }));
   const { technician } = await arrangeTask(organisation, { items });
-  const { page } = await openPhone(technician);
+  const phone = await openPhone(technician);
+  const { page } = phone;
   await openTask(page, 'Generator service');
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Start');
   await expect(page.getByRole('radiogroup')).toHaveCount(200);
 
-  await pressButton(page, 'Submit');
+  await pressButton(phone, 'Submit');
 
   await expect(page.getByText('Answer "Check 150"')).toBeInViewport();
 });
@@ -171,17 +174,17 @@ test('a template edited during an offline run does not fail the submission', asy
   const { page } = phone;
   await openTask(page, 'Generator service');
   await phone.setOffline(true);
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Start');
   await page
     .getByRole('textbox', { name: '1. Battery bank voltage' })
     .fill('53,4');
-  await pressButton(page, 'Take photo');
+  await pressButton(phone, 'Take photo');
   await expect(page.getByText('2 of 2 answered')).toBeVisible();
   await api.sendMutation('checklistTemplate.update', {
     id: templateId,
     items: buildYesNoItems(3),
   });
-  await pressButton(page, 'Submit');
+  await pressButton(phone, 'Submit');
   await expect(page.getByText('53.4 V')).toBeVisible();
 
   await phone.setOffline(false);
@@ -210,8 +213,8 @@ test('an unregistered asset that was half entered survives a restart', async ({
   const phone = await openPhone(technician);
   const { page } = phone;
   await openTask(page, 'Site audit');
-  await pressButton(page, 'Start');
-  await pressButton(page, 'Add an unregistered asset');
+  await pressButton(phone, 'Start');
+  await pressButton(phone, 'Add an unregistered asset');
   await page.getByRole('textbox', { name: 'Serial' }).fill('AN-4');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await expect(page.getByText('Saved on this phone')).toBeVisible();
@@ -219,8 +222,8 @@ test('an unregistered asset that was half entered survives a restart', async ({
   await phone.restart();
 
   await openTask(page, 'Site audit');
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Finish adding the asset');
+  await pressButton(phone, 'Continue');
+  await pressButton(phone, 'Finish adding the asset');
   await expect(page.getByRole('textbox', { name: 'Serial' })).toHaveValue(
     'AN-4',
   );
@@ -251,9 +254,10 @@ test('an audit stamps its assets and shows its result to the supervisor', async 
       serial,
     });
   }
-  const { page } = await openPhone(technician);
+  const phone = await openPhone(technician);
+  const { page } = phone;
   await openTask(page, 'Site audit');
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Start');
   await page.getByRole('textbox', { name: 'Tank level' }).fill('60');
   await page
     .getByRole('textbox', { name: 'Generator hour meter' })
@@ -261,16 +265,16 @@ test('an audit stamps its assets and shows its result to the supervisor', async 
   await getChoice(page, 'Rectifier', 'Verified').click();
   await getChoice(page, 'Generator', 'Faulty').click();
   await getChoice(page, 'Battery bank', 'Missing').click();
-  await pressButton(page, 'Add an unregistered asset');
+  await pressButton(phone, 'Add an unregistered asset');
   await page.getByRole('textbox', { name: 'Type' }).fill('Antenna');
   await page.getByRole('textbox', { name: 'Serial' }).fill('AN-4');
   await expect(
     page.getByText('This serial is also registered at TWR-0900'),
   ).toBeVisible();
-  await pressButton(page, 'Add asset');
+  await pressButton(phone, 'Add asset');
   await getChoice(page, 'Check 1', 'Yes').click();
 
-  await pressButton(page, 'Submit');
+  await pressButton(phone, 'Submit');
 
   const { page: supervisorPage } = await openPhone(organisation.admin);
   await openTask(supervisorPage, 'Site audit', 'Done');

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
-import { getText } from '../support/controls';
+import { getButton, getText, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { enterFill, getButton, openFillForm } from '../support/fuel';
+import { enterFill, openFillForm } from '../support/fuel';
 import { openMenuEntry } from '../support/home';
 import type { Phone } from '../support/phone';
 import { openSite } from '../support/sites';
@@ -12,7 +12,7 @@ function scrollToTop(locator: Locator): Promise<void> {
 }
 
 async function captureReview(phone: Phone, name: string): Promise<void> {
-  await expect(getButton(phone.page, 'Approve')).toBeEnabled();
+  await expect(getButton(phone, 'Approve')).toBeEnabled();
   await captureScreen(phone, name);
 }
 
@@ -25,18 +25,18 @@ test('fuel tab', async ({ openPhone }) => {
   await scrollToTop(page.getByText('Consumption, 30 days'));
   await captureScreen(phone, 'fuel-tab-loss');
   await page.getByRole('button', { name: 'All fills' }).click();
-  await getButton(page, 'Show older fills').waitFor({ state: 'hidden' });
+  await getButton(phone, 'Show older fills').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'fuel-history');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Back');
 
   await openSite(page, 'TWR-0186', 'Fuel & Power');
   await scrollToTop(page.getByText('Consumption, 30 days'));
   await captureScreen(phone, 'fuel-tab-no-sensor');
   await page.getByRole('button', { name: /^[\d,.]+\sL unexplained/ }).click();
   await captureScreen(phone, 'fuel-audit-ledger');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Back');
 
   await openSite(page, 'TWR-0301', 'Fuel & Power');
   await captureScreen(phone, 'fuel-tab-no-tank');
@@ -54,17 +54,17 @@ test('fuel validation', async ({ openPhone }) => {
   await captureReview(phone, 'fuel-review');
   await scrollToTop(page.getByRole('heading', { name: 'Checks' }));
   await captureScreen(phone, 'fuel-review-checks');
-  await getButton(page, 'Reject').click();
-  await getButton(page, 'Reject fuel fill').click();
+  await pressButton(phone, 'Reject');
+  await pressButton(phone, 'Reject fuel fill');
   await captureScreen(phone, 'fuel-review-reject');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Back').click();
+  await pressButton(phone, 'Close');
+  await pressButton(phone, 'Back');
 
   await phone.setOffline(true);
   await shortFill.click();
   await page.getByText('Connect to see the sensor').waitFor();
   await captureReview(phone, 'fuel-review-offline');
-  await getButton(page, 'Back').click();
+  await pressButton(phone, 'Back');
   await page
     .getByRole('button', { name: /^Reading/ })
     .first()
@@ -78,7 +78,7 @@ test('fuel planning and losses', async ({ openPhone }) => {
   await openMenuEntry(page, 'Refuel soon');
   await page.getByText(/L to bring/).waitFor();
   await captureScreen(phone, 'fuel-refuel-soon');
-  await getButton(page, 'Back').click();
+  await pressButton(phone, 'Back');
   await openMenuEntry(page, 'Fuel losses');
   await captureScreen(phone, 'fuel-losses-sites');
   await page.getByRole('tab', { name: 'By technician' }).click();
@@ -92,18 +92,22 @@ test('fuel forms, technician offline', async ({ openPhone }) => {
   const { page } = phone;
   await openFillForm(page, 'TWR-0142');
   await phone.setOffline(true);
-  await getButton(page, 'Save fuel fill').click();
+  await pressButton(phone, 'Save fuel fill');
   await captureScreen(phone, 'fuel-fill-errors');
-  await enterFill(page, { litres: 300, levelBeforePct: 20, levelAfterPct: 30 });
+  await enterFill(phone, {
+    litres: 300,
+    levelBeforePct: 20,
+    levelAfterPct: 30,
+  });
   await captureScreen(phone, 'fuel-fill-warning');
-  await getButton(page, 'Save fuel fill').click();
+  await pressButton(phone, 'Save fuel fill');
   await captureScreen(phone, 'fuel-fill-confirm');
-  await getButton(page, 'Save for review').click();
+  await pressButton(phone, 'Save for review');
   await getText(phone, 'A supervisor will review it.').waitFor();
   await captureScreen(phone, 'fuel-fill-detail-offline');
-  await getButton(page, 'Back').click();
+  await pressButton(phone, 'Back');
 
-  await getButton(page, 'Add reading').click();
+  await pressButton(phone, 'Add reading');
   await page.getByLabel('Grid meter').fill('12');
   await page.getByLabel('Battery voltage').fill('53,4');
   await captureScreen(phone, 'fuel-reading-form');
@@ -120,7 +124,7 @@ test('fuel screens, new site', async ({ organisation, openPhone }) => {
   ] as const) {
     await openMenuEntry(page, label);
     await captureScreen(phone, name);
-    await getButton(page, 'Back').click();
+    await pressButton(phone, 'Back');
   }
   await openSite(page, site.code, 'Fuel & Power');
   await captureScreen(phone, 'fuel-tab-empty');

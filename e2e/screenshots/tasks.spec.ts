@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/phone';
 import {
   arrangeTask,
   buildYesNoItems,
   getChoice,
   openTask,
   openTasksTab,
-  pressButton,
 } from '../support/tasks';
 import { captureScreen, SEED_LOGINS } from './support/capture';
 
@@ -18,8 +19,9 @@ function scrollToText(page: Page, text: string | RegExp): Promise<void> {
     .evaluate(element => element.scrollIntoView());
 }
 
-async function filterBySite(page: Page, siteCode: string): Promise<void> {
-  await pressButton(page, 'Site');
+async function filterBySite(phone: Phone, siteCode: string): Promise<void> {
+  const { page } = phone;
+  await pressButton(phone, 'Site');
   await page.getByRole('searchbox').fill(siteCode);
   await page.getByRole('radio', { name: siteCode }).click();
 }
@@ -34,12 +36,12 @@ test('checklist run, technician', async ({ openPhone }) => {
   await captureScreen(phone, 'tasks-detail-technician');
 
   await phone.setDevice({ isOffline: true, locationStatus: 'denied' });
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Start');
   await expect(page.getByText('Location is required')).toBeVisible();
   await captureScreen(phone, 'tasks-detail-location-denied');
 
   await phone.setDevice({ locationStatus: 'located' });
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Start');
   await page.getByRole('radio', { name: 'Yes' }).first().click();
   await page.getByRole('radio', { name: 'No' }).nth(1).click();
   await scrollToText(page, 'At the site');
@@ -59,10 +61,10 @@ test('checklist run, technician', async ({ openPhone }) => {
     .scrollIntoViewIfNeeded();
   await captureScreen(phone, 'tasks-run-camera-denied');
 
-  await pressButton(page, 'Submit');
+  await pressButton(phone, 'Submit');
   await captureScreen(phone, 'tasks-run-unmet-item');
 
-  await pressButton(page, 'Close');
+  await pressButton(phone, 'Close');
   await captureScreen(phone, 'tasks-detail-in-progress-pending');
 });
 
@@ -71,10 +73,10 @@ test('audit run, technician', async ({ openPhone }) => {
   const { page } = phone;
   await openTask(page, 'TWR-0156', 'Overdue');
   await phone.setOffline(true);
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Start');
   await page.getByRole('radio', { name: 'Verified' }).first().click();
   await captureScreen(phone, 'tasks-audit-run');
-  await pressButton(page, 'Add an unregistered asset');
+  await pressButton(phone, 'Add an unregistered asset');
   await captureScreen(phone, 'tasks-audit-add-asset');
 });
 
@@ -86,32 +88,32 @@ test('planning, supervisor', async ({ openPhone }) => {
   await captureScreen(phone, 'tasks-list-supervisor');
   await openTask(page, 'TWR-0180', 'Overdue');
   await captureScreen(phone, 'tasks-detail-missed');
-  await pressButton(page, 'Reassign');
+  await pressButton(phone, 'Reassign');
   await captureScreen(phone, 'tasks-assign');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Close');
+  await pressButton(phone, 'Start');
   await captureScreen(phone, 'tasks-start-confirmation');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Reschedule');
+  await pressButton(phone, 'Cancel');
+  await pressButton(phone, 'More actions');
+  await pressButton(phone, 'Reschedule');
   await captureScreen(phone, 'tasks-reschedule');
-  await pressButton(page, 'Close');
+  await pressButton(phone, 'Close');
   await page.getByRole('button', { name: 'TWR-0180' }).click();
   await expect(
     page.getByRole('button', { name: 'Show older tasks' }),
   ).toBeVisible();
   await captureScreen(phone, 'tasks-site-tab');
   await phone.setOffline(true);
-  await pressButton(page, 'Show older tasks');
+  await pressButton(phone, 'Show older tasks');
   await scrollToText(page, 'Connect to see older tasks');
   await captureScreen(phone, 'tasks-site-tab-offline');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Back');
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Back');
 
-  await pressButton(page, 'Schedule');
-  await pressButton(page, 'Schedule task');
+  await pressButton(phone, 'Schedule');
+  await pressButton(phone, 'Schedule task');
   await captureScreen(phone, 'tasks-schedule-errors');
-  await pressButton(page, 'Add a whole region');
+  await pressButton(phone, 'Add a whole region');
   await page.getByRole('radio').first().click();
   await captureScreen(phone, 'tasks-schedule');
 });
@@ -125,7 +127,7 @@ for (const [name, siteCode, sectionTitle] of [
     const { page } = phone;
     await openTasksTab(page);
     await expect(page.getByRole('tab', { name: /^Upcoming \d/ })).toBeVisible();
-    await filterBySite(page, siteCode);
+    await filterBySite(phone, siteCode);
     await page.getByRole('tab', { name: 'Done' }).click();
     await captureScreen(phone, `tasks-list-done-${name}`);
     await openTask(page, siteCode);
@@ -146,7 +148,7 @@ test('task cancelled during its run, technician', async ({
   const phone = await openPhone(technician);
   const { page } = phone;
   await openTask(page, 'Generator service');
-  await pressButton(page, 'Start');
+  await pressButton(phone, 'Start');
   await getChoice(page, 'Check 1', 'Yes').click();
   const [task] = await api.listRecords('scheduledTask');
   await api.sendMutation('scheduledTask.cancel', { id: task!.id });
@@ -159,6 +161,6 @@ test('empty list, supervisor', async ({ organisation, openPhone }) => {
   await openTasksTab(phone.page);
   await expect(phone.page.getByText('Nothing is due today')).toBeVisible();
   await captureScreen(phone, 'tasks-list-empty');
-  await pressButton(phone.page, 'Schedule a task');
+  await pressButton(phone, 'Schedule a task');
   await captureScreen(phone, 'tasks-schedule-no-checklist');
 });

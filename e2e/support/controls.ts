@@ -16,10 +16,14 @@ export function getField({ page }: Phone, label: string): Locator {
   return page.getByLabel(label, { exact: true }).filter({ visible: true });
 }
 
+export function getButton({ page }: Phone, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
 /** Presses the topmost button named `name`: that of an open dialog, if there is one. */
 export function pressButton(
-  { page }: Phone,
+  phone: Phone,
   name: string | RegExp,
 ): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
+  return getButton(phone, name).last().click();
 }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { DEFAULT_POSITION } from '../../dev/preview/config';
 import { drawScene } from '../../dev/seed/photos';
 import { MINUTE_MS } from '../../src/utils/durations';
+import { getButton, pressButton } from './controls';
 import type { Account } from './organisation';
+import type { Phone } from './phone';
 import { openSite } from './sites';
 
 export interface FillFigures {
@@ -15,10 +17,6 @@ export interface FillFigures {
 const HOUR_METER = 5112;
 const SAMPLE_INTERVAL_MS = 15 * MINUTE_MS;
 
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export async function openFillForm(
   page: Page,
   siteCode: string,
@@ -28,13 +26,17 @@ export async function openFillForm(
 }
 
 /** Completes the open fill form, with a receipt, and leaves it unsaved. */
-export async function enterFill(page: Page, fill: FillFigures): Promise<void> {
+export async function enterFill(
+  phone: Phone,
+  fill: FillFigures,
+): Promise<void> {
+  const { page } = phone;
   await page.getByLabel('Litres delivered').fill(String(fill.litres));
   await page.getByLabel('Level before').fill(String(fill.levelBeforePct));
   await page.getByLabel('Level after').fill(String(fill.levelAfterPct));
   await page.getByLabel('Generator hour meter').fill(String(HOUR_METER));
-  await getButton(page, 'Take photo').click();
-  await getButton(page, 'Retake').waitFor();
+  await pressButton(phone, 'Take photo');
+  await getButton(phone, 'Retake').waitFor();
 }
 
 /** Records a fill with its receipt through the API. */

@@ -61,10 +61,6 @@ export async function arrangeTask(
   return { technician, site, templateId };
 }
 
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export function openTasksTab(page: Page): Promise<void> {
   return page.getByRole('tab', { name: /^Tasks/ }).click();
 }
