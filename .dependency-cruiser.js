@@ -31,6 +31,19 @@ module.exports = {
     ...layerRules,
     { name: 'no-cycle', severity: 'error', from: {}, to: { circular: true } },
     {
+      name: 'features-are-independent',
+      severity: 'error',
+      from: { path: '^src/screens/([^/]+)/' },
+      to: {
+        path: '^src/screens/',
+        // A site's detail screen hosts one tab of each feature, and the fuel summary.
+        pathNot: [
+          '^src/screens/$1/',
+          '/components/Site\\w+(Tab|Summary)\\.tsx$',
+        ],
+      },
+    },
+    {
       name: 'no-development-code',
       severity: 'error',
       from: {},

@@ -41,9 +41,7 @@ export function buildTemplate(
   };
 }
 
-export function buildCurrentVersion(
-  template: ChecklistTemplate,
-): ChecklistVersion {
+function buildCurrentVersion(template: ChecklistTemplate): ChecklistVersion {
   const { id, versionId, version, items, createdAt } = template;
   return { id: versionId, templateId: id, version, items, createdAt };
 }

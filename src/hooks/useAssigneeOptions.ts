@@ -8,7 +8,7 @@ import { formatWorkload } from '../utils/formatWorkload';
 import { useAppSelector } from './useAppSelector';
 import { useRecord } from './useRecords';
 
-interface AssigneeOption {
+interface RankedAssignee {
   value: string;
   label: string;
   subtitle: string;
@@ -24,7 +24,7 @@ function getSortRank({ id, regionIds }: User, site: Site | undefined): number {
 function buildOption(
   { technician, workload }: TechnicianWorkload,
   site: Site | undefined,
-): AssigneeOption {
+): RankedAssignee {
   const details = [
     technician.id === site?.technicianId && "Site's technician",
     formatWorkload(workload),
@@ -41,7 +41,7 @@ function buildOption(
 /** Active technicians with their load for 7 days: the site's own first, then those of its region. */
 export function useAssigneeOptions(
   siteId: string | null | undefined,
-): AssigneeOption[] {
+): RankedAssignee[] {
   const site = useRecord('site', siteId);
   const workloads = useAppSelector(selectTechnicianWorkloads);
   return useMemo(

@@ -4,14 +4,17 @@ import { DEVICE_POSITION } from '../../test/fakes/fakeLocation';
 import { renderHookInApp } from '../../test/renderHookInApp';
 import { startSyncScenario } from '../../test/syncScenario';
 import { selectDrafts } from '../redux/drafts/selectors';
-import { photoIdsField, requiredTextField } from '../rules/formFields';
+import {
+  createPhotoIdsField,
+  createRequiredTextField,
+} from '../rules/formFields';
 import { useDraftForm } from './useDraftForm';
 import { useFieldLocation } from './useFieldLocation';
 import { usePhotoCapture } from './usePhotoCapture';
 
 const schema = z.object({
-  text: requiredTextField('Describe the work'),
-  photoIds: photoIdsField(),
+  text: createRequiredTextField('Describe the work'),
+  photoIds: createPhotoIdsField(),
 });
 
 async function openForm(app) {

@@ -9,8 +9,7 @@ import { useStableCallback } from './useStableCallback';
 
 const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
 
-export const LOCATION_REQUIRED_MESSAGE =
-  'Location is required to record site work';
+const LOCATION_REQUIRED_MESSAGE = 'Location is required to record site work';
 
 type FailureStatus = Exclude<LocationResult['status'], 'located'>;
 type LocationState = LocationResult | { status: 'idle' | 'locating' };

@@ -9,12 +9,12 @@ type OpenTasks = Record<
   readonly ScheduledTask[]
 >;
 
-export type WorkItem =
+export type AgendaItem =
   { kind: 'ticket'; record: Ticket } | { kind: 'task'; record: ScheduledTask };
 
 /** A technician's remaining work. `tickets` and `tasks` may include `upNext`. */
 export interface Agenda {
-  upNext: WorkItem | null;
+  upNext: AgendaItem | null;
   /** Unresolved, by severity and then by `dueAt`. */
   tickets: readonly Ticket[];
   /** Overdue, then due today. */

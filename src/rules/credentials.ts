@@ -6,7 +6,7 @@ const MAX_PASSWORD_LENGTH = 256;
 
 export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters`;
 
-export function emailField(requiredMessage: string): z.ZodString {
+export function createEmailField(requiredMessage: string): z.ZodString {
   return z
     .string()
     .trim()
@@ -16,15 +16,15 @@ export function emailField(requiredMessage: string): z.ZodString {
 }
 
 /** Not trimmed: spaces are part of a password. */
-export function passwordField(requiredMessage: string): z.ZodString {
+export function createPasswordField(requiredMessage: string): z.ZodString {
   return z
     .string()
     .min(1, requiredMessage)
     .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
 }
 
-export function newPasswordField(): z.ZodString {
-  return passwordField('Choose a password').min(
+export function createNewPasswordField(): z.ZodString {
+  return createPasswordField('Choose a password').min(
     MIN_PASSWORD_LENGTH,
     `Use at least ${MIN_PASSWORD_LENGTH} characters`,
   );

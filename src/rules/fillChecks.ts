@@ -1,6 +1,6 @@
 /** The fill checks that need no server data. The server repeats them and adds its own. */
 import type { FillFlag, FuelFill } from '../types/fuel';
-import { sortNewestFirst } from '../utils/sortNewestFirst';
+import { sortNewestFirst } from '../utils/arrays';
 import { MAX_SITE_DISTANCE_M } from './distance';
 
 const LEVEL_TOLERANCE_POINTS = 10;

@@ -1,11 +1,15 @@
 import {
   choiceField,
-  nameField,
-  numberField,
-  optionalNumberField,
+  createNameField,
+  createNumberField,
+  createOptionalNumberField,
 } from './formFields';
 
-const percent = numberField({ requiredMessage: 'Required', min: 0, max: 100 });
+const percent = createNumberField({
+  requiredMessage: 'Required',
+  min: 0,
+  max: 100,
+});
 
 function listMessages(field, value) {
   return field.safeParse(value).error?.issues.map(issue => issue.message);
@@ -34,11 +38,11 @@ test.each([
 });
 
 test('a blank optional number is null', () => {
-  expect(optionalNumberField().parse(' ')).toBeNull();
+  expect(createOptionalNumberField().parse(' ')).toBeNull();
 });
 
 test('a name over 200 characters is refused', () => {
-  expect(listMessages(nameField('Required'), 'x'.repeat(201))).toEqual([
+  expect(listMessages(createNameField('Required'), 'x'.repeat(201))).toEqual([
     'Use at most 200 characters',
   ]);
 });

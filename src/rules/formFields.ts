@@ -26,27 +26,27 @@ function createStringField(maxLength: number): z.ZodString {
     .max(maxLength, `Use at most ${formatNumber(maxLength)} characters`);
 }
 
-export function optionalNameField(): z.ZodString {
+export function createOptionalNameField(): z.ZodString {
   return createStringField(MAX_NAME_LENGTH);
 }
 
-export function nameField(requiredMessage: string): z.ZodString {
-  return optionalNameField().min(1, requiredMessage);
+export function createNameField(requiredMessage: string): z.ZodString {
+  return createOptionalNameField().min(1, requiredMessage);
 }
 
-export function codeField(requiredMessage: string): z.ZodString {
+export function createCodeField(requiredMessage: string): z.ZodString {
   return createStringField(MAX_CODE_LENGTH).min(1, requiredMessage);
 }
 
-export function optionalTextField(): z.ZodString {
+export function createOptionalTextField(): z.ZodString {
   return createStringField(MAX_TEXT_LENGTH);
 }
 
-export function requiredTextField(requiredMessage: string): z.ZodString {
-  return optionalTextField().min(1, requiredMessage);
+export function createRequiredTextField(requiredMessage: string): z.ZodString {
+  return createOptionalTextField().min(1, requiredMessage);
 }
 
-export function photoIdsField(): z.ZodArray<z.ZodString> {
+export function createPhotoIdsField(): z.ZodArray<z.ZodString> {
   return z
     .array(z.string())
     .max(
@@ -78,7 +78,7 @@ function getRangeMessage(value: number, rules: NumberRules): string | null {
 }
 
 /** Parses typed text into a number; blank text gives null. */
-export function optionalNumberField(
+export function createOptionalNumberField(
   rules: NumberRules = {},
 ): z.ZodType<number | null, string> {
   return z.string().transform((text, context) => {
@@ -98,8 +98,8 @@ export function optionalNumberField(
   });
 }
 
-export function numberField(
+export function createNumberField(
   rules: NumberRules & { requiredMessage: string },
 ): z.ZodType<number, string> {
-  return optionalNumberField(rules).pipe(z.number(rules.requiredMessage));
+  return createOptionalNumberField(rules).pipe(z.number(rules.requiredMessage));
 }

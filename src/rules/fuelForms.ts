@@ -3,9 +3,9 @@ import type { Site } from '../types/records';
 import { UserFacingError } from '../utils/errors';
 import {
   choiceField,
-  numberField,
-  optionalNumberField,
-  requiredTextField,
+  createNumberField,
+  createOptionalNumberField,
+  createRequiredTextField,
 } from './formFields';
 
 /** A higher voltage, of either polarity, is saved and flagged. */
@@ -17,19 +17,19 @@ const LEVEL_RANGE = { min: 0, max: 100 };
 
 export const fillSchema = z.object({
   siteId: choiceField('Choose a site'),
-  litres: numberField({
+  litres: createNumberField({
     requiredMessage: 'Enter the litres delivered',
     max: MAX_FILL_LITRES,
   }).refine(litres => litres > 0, 'Enter more than 0 litres'),
-  levelBeforePct: numberField({
+  levelBeforePct: createNumberField({
     requiredMessage: 'Enter the level',
     ...LEVEL_RANGE,
   }),
-  levelAfterPct: numberField({
+  levelAfterPct: createNumberField({
     requiredMessage: 'Enter the level',
     ...LEVEL_RANGE,
   }),
-  hourMeter: numberField({
+  hourMeter: createNumberField({
     requiredMessage: 'Enter the hour meter',
     min: 0,
     max: MAX_HOUR_METER,
@@ -41,13 +41,13 @@ export const readingSchema = z
   .object({
     siteId: choiceField('Choose a site'),
     assetId: z.string().nullable(),
-    gridKwh: optionalNumberField({ min: 0, max: MAX_MEASURE_VALUE }),
-    dgRunHours: optionalNumberField({ min: 0, max: MAX_HOUR_METER }),
-    batteryV: optionalNumberField({
+    gridKwh: createOptionalNumberField({ min: 0, max: MAX_MEASURE_VALUE }),
+    dgRunHours: createOptionalNumberField({ min: 0, max: MAX_HOUR_METER }),
+    batteryV: createOptionalNumberField({
       min: -MAX_MEASURE_VALUE,
       max: MAX_MEASURE_VALUE,
     }),
-    fuelLevelPct: optionalNumberField(LEVEL_RANGE),
+    fuelLevelPct: createOptionalNumberField(LEVEL_RANGE),
   })
   .refine(
     ({ gridKwh, dgRunHours, batteryV, fuelLevelPct }) =>
@@ -58,7 +58,7 @@ export const readingSchema = z
   );
 
 export const rejectionSchema = z.object({
-  reason: requiredTextField('Say why you are rejecting it'),
+  reason: createRequiredTextField('Say why you are rejecting it'),
 });
 
 /** The chosen site can be deleted or reassigned while the form is open. */

@@ -1,7 +1,5 @@
 import type { FuelAudit, FuelFill, FuelLoss } from '../types/fuel';
-import { groupBy } from '../utils/arrays';
-import { sortNewestFirst } from '../utils/sortNewestFirst';
-import { sumBy } from '../utils/sumBy';
+import { groupBy, sortNewestFirst, sumBy } from '../utils/arrays';
 
 export const LOSS_PERIOD_DAYS = 30;
 

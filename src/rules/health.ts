@@ -1,4 +1,5 @@
 import type { Severity, Site } from '../types/records';
+import { sumBy } from '../utils/arrays';
 import { HOUR_MS } from '../utils/durations';
 import { SEVERITIES, type SeverityCounts } from './severity';
 
@@ -16,11 +17,11 @@ export interface Health {
   deductions: HealthDeduction[];
 }
 
-export const NO_DATA_THRESHOLD_MS = 6 * HOUR_MS;
+const NO_DATA_THRESHOLD_MS = 6 * HOUR_MS;
 const NO_DATA_POINTS = 20;
 const ALARM_POINTS: SeverityCounts = { critical: 25, major: 10, minor: 3 };
 
-export function getHealthBand(score: number): HealthBand {
+function getHealthBand(score: number): HealthBand {
   if (score >= 80) {
     return 'good';
   }
@@ -49,7 +50,7 @@ export function calculateHealth(
   if (hasNoData) {
     deductions.push({ cause: 'noData', count: 1, points: NO_DATA_POINTS });
   }
-  const totalPoints = deductions.reduce((sum, { points }) => sum + points, 0);
+  const totalPoints = sumBy(deductions, ({ points }) => points);
   const score = Math.max(0, 100 - totalPoints);
   return { score, band: getHealthBand(score), deductions };
 }

@@ -1,6 +1,5 @@
 import type { PowerReading, SiteConsumption } from '../types/fuel';
-import { compareTimestamps } from '../utils/arrays';
-import { sortNewestFirst } from '../utils/sortNewestFirst';
+import { compareTimestamps, sortNewestFirst } from '../utils/arrays';
 
 type PowerMeasure = 'gridKwh' | 'dgRunHours' | 'batteryV';
 

@@ -40,7 +40,7 @@ export function isBackgroundEntry(entry: OutboxEntry): boolean {
   return getMutationDefinition(entry.mutation.type).isBackground === true;
 }
 
-export function isUnsent(entry: OutboxEntry): boolean {
+function isUnsent(entry: OutboxEntry): boolean {
   return entry.status === 'pending' || entry.status === 'failed';
 }
 

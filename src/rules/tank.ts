@@ -1,7 +1,7 @@
 import type { FuelFill, PowerReading, SiteConsumption } from '../types/fuel';
 import type { Site } from '../types/records';
+import { sortNewestFirst } from '../utils/arrays';
 import { DAY_MS } from '../utils/durations';
-import { sortNewestFirst } from '../utils/sortNewestFirst';
 import { isNewer, isTrustedReading } from './latestValues';
 
 export const REFUEL_SOON_DAYS = 5;

@@ -6,7 +6,7 @@ import { compareTickets, isTicketOverdue } from './tickets';
 
 export const WORKLOAD_DAY_COUNT = 7;
 /** More jobs than this on one day overload a technician. */
-export const MAX_DAILY_JOB_COUNT = 5;
+const MAX_DAILY_JOB_COUNT = 5;
 
 export type Job =
   | { kind: 'ticket'; id: string; ticket: Ticket }

@@ -11,7 +11,6 @@ export type TaskSubmission = EntityRecord<'taskSubmission'>;
 export type ChecklistItem = Schemas['ChecklistItem'];
 export type ChecklistItemInput = Schemas['ChecklistItemInput'];
 export type ChecklistItemKind = ChecklistItem['kind'];
-export type ChecklistAnswer = Schemas['ChecklistAnswer'];
 export type ChecklistAnswerInput = Schemas['ChecklistAnswerInput'];
 
 export type AuditInput = Schemas['AuditInput'];
@@ -19,7 +18,6 @@ export type AuditedAsset = Schemas['AuditedAsset'];
 export type AuditResult = AuditedAsset['result'];
 export type SubmittedAudit = Schemas['SubmittedAudit'];
 
-export type TaskHistoryPage = Schemas['TaskHistoryPage'];
 export type TaskType = ScheduledTask['type'];
 
 /** A task's `status` combined with its due date. */

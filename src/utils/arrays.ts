@@ -25,6 +25,13 @@ export function groupBy<T, K>(
   return groups;
 }
 
+export function sumBy<T>(
+  items: readonly T[],
+  getValue: (item: T) => number,
+): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
 /** Orders by code unit. `localeCompare` is a native call on Hermes, too slow for long lists. */
 export function compareStrings(left: string, right: string): number {
   if (left === right) {
@@ -42,6 +49,15 @@ export function compareIgnoringCase(left: string, right: string): number {
 /** Orders ISO timestamps, oldest first, whatever their offset and precision. */
 export function compareTimestamps(left: string, right: string): number {
   return Date.parse(left) - Date.parse(right);
+}
+
+/** Returns a sorted copy of `records`. */
+export function sortNewestFirst<T extends { at: string }>(
+  records: readonly T[],
+): T[] {
+  return [...records].sort((left, right) =>
+    compareTimestamps(right.at, left.at),
+  );
 }
 
 /** Returns the index of the first element of `sortedItems` that is not less than `item`. */

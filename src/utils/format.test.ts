@@ -4,12 +4,7 @@ import {
   formatLitres,
   formatShortName,
 } from './formatText';
-import {
-  formatDateTime,
-  formatDay,
-  formatDueTime,
-  formatRelativeTime,
-} from './formatTime';
+import { formatDateTime, formatDay, formatRelativeTime } from './formatTime';
 
 // Timestamps without an offset are local, so the results hold in any time zone.
 const NOW_MS = Date.parse('2026-03-02T12:00:00');
@@ -22,13 +17,6 @@ test.each([
   ['2026-01-05T12:00:00', '5 Jan 2026'],
 ])('%s reads %j', (timestamp, expected) => {
   expect(formatRelativeTime(timestamp, NOW_MS)).toBe(expected);
-});
-
-test.each([
-  ['2026-03-02T11:25:00', '35\u00a0min overdue'],
-  ['2026-03-02T15:59:00', 'Due in 4\u00a0h'],
-])('a due time of %s reads %j', (dueAt, expected) => {
-  expect(formatDueTime(dueAt, NOW_MS)).toBe(expected);
 });
 
 test('a time today names the day', () => {

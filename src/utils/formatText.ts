@@ -1,3 +1,6 @@
+/** Shown for a user whose record is not in the replica. */
+export const UNKNOWN_USER_NAME = 'A colleague';
+
 const numberFormats = new Map<number, Intl.NumberFormat>();
 
 /** "1,250" or "48.2". */

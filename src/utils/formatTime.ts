@@ -34,14 +34,6 @@ export function formatRelativeTime(timestamp: string, nowMs: number): string {
     : formatDate(timestamp);
 }
 
-/** "Due in 4 h" or "35 min overdue". */
-export function formatDueTime(dueAt: string, nowMs: number): string {
-  const remainingMs = Date.parse(dueAt) - nowMs;
-  return remainingMs >= 0
-    ? `Due in ${formatDuration(remainingMs)}`
-    : `${formatDuration(-remainingMs)} overdue`;
-}
-
 /** "16:30", in the device's time zone. */
 export function formatTime(timestamp: string): string {
   return format(parseISO(timestamp), 'HH:mm');

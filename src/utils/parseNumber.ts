@@ -26,3 +26,9 @@ export function parseNumber(text: string): ParsedNumber {
     ? { status: 'valid', value }
     : { status: 'invalid' };
 }
+
+/** Null for text that is not yet a number; the form's schema reports why. */
+export function parseNumberOrNull(text: string): number | null {
+  const parsed = parseNumber(text);
+  return parsed.status === 'valid' ? parsed.value : null;
+}

@@ -1,7 +1,6 @@
 export { Column, Divider, Grid, Row } from './base/Flex';
-export { GradientFill } from './base/GradientFill';
 export { Icon, type IconComponent } from './base/Icon';
-export { Text, type TextProps } from './base/Text';
+export { Text } from './base/Text';
 export { Touchable } from './base/Touchable';
 export { Avatar } from './content/Avatar';
 export { ProgressBar, SegmentedBar } from './content/Bars';
@@ -18,24 +17,22 @@ export { SectionHeader } from './content/SectionHeader';
 export { LoadingSkeleton, SkeletonBlock } from './content/Skeleton';
 export { ActionTile, CountTile } from './content/Tiles';
 export { TimelineItem } from './content/TimelineItem';
-export { Button, ButtonRow, type ButtonProps } from './controls/Button';
-export { ChipRow, DropdownChip, ToggleChip } from './controls/Chips';
+export { Button, ButtonRow } from './controls/Button';
+export { ChipRow, ToggleChip } from './controls/Chips';
 export { CreateButton } from './controls/CreateButton';
 export { FilterChip, MultiFilterChip } from './controls/FilterChips';
 export { IconButton } from './controls/IconButton';
 export { SearchField } from './controls/SearchField';
 export { TabBar, type TabBarItem } from './controls/TabBar';
-export { SegmentedChips, UnderlineTabs, type TabOption } from './controls/Tabs';
+export { SegmentedChips, UnderlineTabs } from './controls/Tabs';
 export type { Option } from './controls/types';
 export {
   ChoiceField,
   YesNoField,
   type ChoiceFieldProps,
-  type YesNoFieldProps,
 } from './forms/ChoiceFields';
 export { DateField, type DateFieldProps } from './forms/DateField';
 export { Field, type FieldProps } from './forms/Field';
-export { FormScrollView } from './forms/FormScrollView';
 export { SelectField, type SelectFieldProps } from './forms/SelectField';
 export {
   MultiSelectField,
@@ -50,24 +47,15 @@ export {
   type NumberFieldProps,
   type TextInputFieldProps,
 } from './forms/TextInputs';
-export {
-  CheckboxRow,
-  SwitchRow,
-  type ToggleRowProps,
-} from './forms/ToggleRows';
+export { SwitchRow, type ToggleRowProps } from './forms/ToggleRows';
 export { KitProvider } from './KitProvider';
 export type { ListSection } from './layout/listEntries';
 export { Page } from './layout/Page';
 export { StackPage, type StackPageProps } from './layout/StackPage';
-export { TabPage, type TabPageProps } from './layout/TabPage';
+export { TabPage } from './layout/TabPage';
 export { VirtualList, type VirtualListProps } from './layout/VirtualList';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
-export {
-  ConfirmDialog,
-  useConfirm,
-  type ConfirmOptions,
-} from './overlays/ConfirmDialog';
+export { useConfirm } from './overlays/ConfirmDialog';
 export { MultiOptionSheet, OptionSheet } from './overlays/OptionSheet';
-export { Overlay } from './overlays/Overlay';
 export { Sheet } from './overlays/Sheet';
 export { useToast } from './overlays/ToastProvider';

@@ -15,8 +15,8 @@ import {
 import { isFlagged } from '../../rules/validation';
 import type { ValidatedRecord } from '../../types/fuel';
 import type { Site } from '../../types/records';
+import { sortNewestFirst } from '../../utils/arrays';
 import { DAY_MS } from '../../utils/durations';
-import { sortNewestFirst } from '../../utils/sortNewestFirst';
 import {
   createGroupedSelector,
   NO_RECORDS,

@@ -36,13 +36,12 @@ export const selectSites = createSortedSelector('site', (left, right) =>
   compareIgnoringCase(left.code, right.code),
 );
 
-export const selectOpenAlarmsBySite = createGroupedSelector('alarm', alarm =>
+const selectOpenAlarmsBySite = createGroupedSelector('alarm', alarm =>
   isAlarmOpen(alarm) ? alarm.siteId : null,
 );
 
-export const selectOpenTicketsBySite = createGroupedSelector(
-  'ticket',
-  ticket => (isTicketOpen(ticket) ? ticket.siteId : null),
+const selectOpenTicketsBySite = createGroupedSelector('ticket', ticket =>
+  isTicketOpen(ticket) ? ticket.siteId : null,
 );
 
 const summaryCache = new WeakMap<

@@ -22,7 +22,7 @@ export interface TechnicianWorkload {
   workload: Workload;
 }
 
-export const UNASSIGNED_KEY = 'unassigned';
+const UNASSIGNED_KEY = 'unassigned';
 
 export const selectActiveTechnicians = createSelector(
   (state: RootState) => selectRecords(state, 'user'),

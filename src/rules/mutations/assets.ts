@@ -1,10 +1,10 @@
 import type { MutationDescription } from '../../types/outbox';
 import type { Asset } from '../../types/records';
 import {
+  deleteRecord,
   describeSite,
-  insertRecord,
   patchRecord,
-  removeRecord,
+  putRecordIfAbsent,
   type EntityMutationDefinitions,
   type RecordReader,
 } from './definition';
@@ -24,7 +24,7 @@ export const assetMutations: EntityMutationDefinitions<'asset'> = {
   'asset.create': {
     reduce: (payload, { records }) =>
       records.get('site', payload.siteId)
-        ? insertRecord(records, 'asset', {
+        ? putRecordIfAbsent(records, 'asset', {
             ...payload,
             serial: payload.serial ?? '',
             make: payload.make ?? '',
@@ -50,7 +50,7 @@ export const assetMutations: EntityMutationDefinitions<'asset'> = {
   },
 
   'asset.delete': {
-    reduce: ({ id }) => removeRecord('asset', id),
+    reduce: ({ id }) => deleteRecord('asset', id),
     describe: ({ id }, records) =>
       describeAsset('Delete', records.get('asset', id), records),
   },

@@ -62,7 +62,7 @@ export function putRecord<E extends EntityName>(
 }
 
 /** Adds `record` unless a record with its id exists. */
-export function insertRecord<E extends EntityName>(
+export function putRecordIfAbsent<E extends EntityName>(
   records: RecordReader,
   entity: E,
   record: EntityRecord<E>,
@@ -88,7 +88,7 @@ export function patchRecord<E extends EntityName>(
   return putRecord(entity, { ...record, ...definedFields });
 }
 
-export function removeRecord(entity: EntityName, id: string): RecordChange[] {
+export function deleteRecord(entity: EntityName, id: string): RecordChange[] {
   return [{ entity, id, record: null }];
 }
 

@@ -1,15 +1,15 @@
 import {
+  deleteRecord,
   describeSite,
-  insertRecord,
   patchRecord,
-  removeRecord,
+  putRecordIfAbsent,
   type EntityMutationDefinitions,
 } from './definition';
 
 export const siteMutations: EntityMutationDefinitions<'site'> = {
   'site.create': {
     reduce: (payload, { records, userId, at }) =>
-      insertRecord(records, 'site', {
+      putRecordIfAbsent(records, 'site', {
         ...payload,
         orgId: records.get('user', userId)?.orgId ?? '',
         technicianId: payload.technicianId ?? null,
@@ -36,12 +36,12 @@ export const siteMutations: EntityMutationDefinitions<'site'> = {
 
   'site.delete': {
     reduce: ({ id }, { records }) => [
-      ...removeRecord('site', id),
+      ...deleteRecord('site', id),
       ...(['alarm', 'asset', 'ticket'] as const).flatMap(entity =>
         records
           .list(entity)
           .filter(record => record.siteId === id)
-          .flatMap(record => removeRecord(entity, record.id)),
+          .flatMap(record => deleteRecord(entity, record.id)),
       ),
     ],
     describe: ({ id }, records) => ({

@@ -10,8 +10,8 @@ import { compareTimestamps } from '../../utils/arrays';
 import { getDistanceM } from '../distance';
 import { getNextOccurrence, isTaskFinal } from '../tasks';
 import {
-  insertRecord,
   putRecord,
+  putRecordIfAbsent,
   type RecordReader,
   type ReducerContext,
 } from './definition';
@@ -93,7 +93,7 @@ function completeTask(
       successorId: successor?.id ?? task.successorId,
     }),
     ...(successor
-      ? insertRecord(
+      ? putRecordIfAbsent(
           records,
           'scheduledTask',
           buildScheduledTask({ ...task, ...successor }, submittedAt),

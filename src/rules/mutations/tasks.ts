@@ -5,8 +5,8 @@ import { canStartTask, isTaskFinal } from '../tasks';
 import { checklistTemplateMutations } from './checklistTemplates';
 import {
   describeSite,
-  insertRecord,
   putRecord,
+  putRecordIfAbsent,
   type EntityMutationDefinitions,
   type RecordReader,
 } from './definition';
@@ -43,7 +43,11 @@ export const taskMutations: EntityMutationDefinitions<
     reduce({ assigneeId = null, repeatDays = 0, ...payload }, { records, at }) {
       const plan = { ...payload, assigneeId, repeatDays, seriesId: payload.id };
       return records.get('site', payload.siteId)
-        ? insertRecord(records, 'scheduledTask', buildScheduledTask(plan, at))
+        ? putRecordIfAbsent(
+            records,
+            'scheduledTask',
+            buildScheduledTask(plan, at),
+          )
         : [];
     },
     describe: (payload, records) => describeTask('Schedule', payload, records),

@@ -6,11 +6,11 @@ import {
   type TicketTransition,
 } from '../ticketTransitions';
 import {
+  deleteRecord,
   describeSite,
-  insertRecord,
   patchRecord,
   putRecord,
-  removeRecord,
+  putRecordIfAbsent,
   type EntityMutationDefinitions,
   type RecordReader,
   type ReducerContext,
@@ -38,7 +38,7 @@ function insertUpdate(
   { mutation, records, userId, at }: ReducerContext,
   fields: Pick<TicketUpdate, 'id' | 'kind' | 'statusTo'>,
 ): RecordChange[] {
-  return insertRecord(records, 'ticketUpdate', {
+  return putRecordIfAbsent(records, 'ticketUpdate', {
     ...fields,
     ticketId: ticket.id,
     siteId: ticket.siteId,
@@ -158,8 +158,8 @@ export const ticketMutations: EntityMutationDefinitions<'ticket'> = {
   'ticket.delete': {
     // The creation update has the ticket's id.
     reduce: ({ id }) => [
-      ...removeRecord('ticket', id),
-      ...removeRecord('ticketUpdate', id),
+      ...deleteRecord('ticket', id),
+      ...deleteRecord('ticketUpdate', id),
     ],
     describe: createDescriber('Delete'),
   },

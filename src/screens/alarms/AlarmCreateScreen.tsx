@@ -13,8 +13,8 @@ import { useAssetOptions } from '../../hooks/useAssetOptions';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import {
   choiceField,
-  nameField,
-  optionalNameField,
+  createNameField,
+  createOptionalNameField,
 } from '../../rules/formFields';
 import type { AlarmKey } from '../../types/alarms';
 import type { MutationInput } from '../../types/mutations';
@@ -24,9 +24,9 @@ import type { ScreenProps } from '../../types/routes';
 const alarmSchema = z.object({
   siteId: choiceField('Choose a site'),
   severity: choiceField<Severity>('Choose a severity'),
-  message: nameField('Say what is wrong'),
+  message: createNameField('Say what is wrong'),
   assetId: z.string().nullable(),
-  code: optionalNameField(),
+  code: createOptionalNameField(),
 });
 
 export function AlarmCreateScreen({

@@ -1,8 +1,11 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Info from 'lucide-react-native/icons/info';
 import TicketIcon from 'lucide-react-native/icons/ticket';
+import { getAlarmTitle } from '../../components/alarms/alarmText';
+import { useAlarmActions } from '../../components/alarms/useAlarmActions';
 import { MissingRecordPage } from '../../components/MissingRecordPage';
 import { RecordSyncNotice } from '../../components/sync/RecordSyncStatus';
+import { TicketRow } from '../../components/tickets/TicketRow';
 import {
   Button,
   Notice,
@@ -22,11 +25,8 @@ import { formatTicketNumber } from '../../rules/tickets';
 import type { Alarm } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
 import { compareTimestamps } from '../../utils/arrays';
-import { TicketRow } from '../tickets/components/TicketRow';
-import { getAlarmTitle } from './alarmText';
 import { AlarmLocationRows } from './components/AlarmLocationRows';
 import { AlarmSummaryCard } from './components/AlarmSummaryCard';
-import { useAlarmActions } from './useAlarmActions';
 
 type Props = ScreenProps<'AlarmDetail'>;
 

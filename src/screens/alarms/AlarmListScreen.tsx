@@ -1,7 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo } from 'react';
+import { AlarmRow } from '../../components/alarms/AlarmRow';
 import { SEVERITY_OPTIONS } from '../../components/SeverityPill';
+import { SiteFilterChip } from '../../components/sites/SiteFilterChip';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   ChipRow,
@@ -16,7 +18,6 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useListFilter } from '../../hooks/useListFilter';
 import { useIsLoading } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useSiteOptions } from '../../hooks/useSiteOptions';
 import { selectOpenAlarms } from '../../redux/alarms/selectors';
 import { selectTable } from '../../redux/replica/selectors';
 import type { Alarm } from '../../types/records';
@@ -24,7 +25,6 @@ import type { ScreenProps } from '../../types/routes';
 import { groupBy } from '../../utils/arrays';
 import { formatSiteLabel } from '../../utils/formatSite';
 import { formatCount } from '../../utils/formatText';
-import { AlarmRow } from './components/AlarmRow';
 import { EMPTY_ALARM_FILTERS, matchesAlarmFilters } from './filters';
 
 const getKey = (alarm: Alarm) => alarm.id;
@@ -36,7 +36,6 @@ export function AlarmListScreen({
 }: ScreenProps<'AlarmList'>) {
   const alarms = useAppSelector(selectOpenAlarms);
   const sites = useAppSelector(state => selectTable(state, 'site'));
-  const siteOptions = useSiteOptions();
   const isLoading = useIsLoading();
   const refresh = useRefresh();
   const { items, filters, setFilter, isFiltered, clear } = useListFilter({
@@ -96,9 +95,7 @@ export function AlarmListScreen({
               checked={filters.isUnacknowledged}
               onChange={value => setFilter('isUnacknowledged', value)}
             />
-            <FilterChip
-              label="Site"
-              options={siteOptions}
+            <SiteFilterChip
               value={filters.siteId}
               onChange={value => setFilter('siteId', value)}
             />

@@ -1,14 +1,14 @@
 import Ticket from 'lucide-react-native/icons/ticket';
+import { AlarmHistory } from '../../components/alarms/AlarmHistory';
 import { MissingRecordPage } from '../../components/MissingRecordPage';
 import { RecordSyncNotice } from '../../components/sync/RecordSyncStatus';
+import { TicketHistory } from '../../components/tickets/TicketHistory';
 import { Button, StackPage } from '../../components/ui';
 import { useRecord } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useIsSupervisor } from '../../hooks/useSession';
 import type { Asset } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
-import { AlarmHistory } from '../alarms/components/AlarmHistory';
-import { TicketHistory } from '../tickets/components/TicketHistory';
 import { AssetHistory } from './components/AssetHistory';
 import { AssetIncidents } from './components/AssetIncidents';
 import { AssetMenu } from './components/AssetMenu';

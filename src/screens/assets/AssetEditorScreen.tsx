@@ -1,4 +1,13 @@
 import {
+  CATEGORY_OPTIONS,
+  STATUS_OPTIONS,
+} from '../../components/assets/assetDisplay';
+import {
+  assetSchema,
+  NEW_ASSET_INPUT,
+} from '../../components/assets/assetForm';
+import { AssetTypeField } from '../../components/assets/AssetTypeField';
+import {
   FormChoice,
   FormDate,
   FormText,
@@ -13,10 +22,7 @@ import { useRecord } from '../../hooks/useRecords';
 import type { Asset } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
 import { formatSiteLabel } from '../../utils/formatSite';
-import { CATEGORY_OPTIONS, STATUS_OPTIONS } from './assetDisplay';
-import { assetSchema, NEW_ASSET_INPUT } from './assetForm';
 import { AssetSerialField } from './components/AssetSerialField';
-import { AssetTypeField } from './components/AssetTypeField';
 
 type AssetEditorProps = ScreenProps<'AssetEditor'>;
 

@@ -1,6 +1,11 @@
 import Boxes from 'lucide-react-native/icons/boxes';
 import Plus from 'lucide-react-native/icons/plus';
 import {
+  CATEGORY_OPTIONS,
+  STATUS_OPTIONS,
+} from '../../components/assets/assetDisplay';
+import { SiteFilterChip } from '../../components/sites/SiteFilterChip';
+import {
   ChipRow,
   CreateButton,
   EmptyState,
@@ -19,7 +24,6 @@ import { selectAssets } from '../../redux/assets/selectors';
 import type { Asset } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
 import { formatCount, formatNumber } from '../../utils/formatText';
-import { CATEGORY_OPTIONS, STATUS_OPTIONS } from './assetDisplay';
 import { AssetRow } from './components/AssetRow';
 import {
   EMPTY_ASSET_FILTERS,
@@ -93,9 +97,7 @@ export function AssetListScreen({ navigation }: ScreenProps<'AssetList'>) {
                 value={filters.status}
                 onChange={value => setFilter('status', value)}
               />
-              <FilterChip
-                label="Site"
-                options={siteOptions}
+              <SiteFilterChip
                 value={filters.siteId}
                 onChange={value => setFilter('siteId', value)}
               />

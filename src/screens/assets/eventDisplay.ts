@@ -4,11 +4,11 @@ import PackageMinus from 'lucide-react-native/icons/package-minus';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
+import { STATUS_TONES } from '../../components/assets/assetDisplay';
+import { AUDIT_RESULTS } from '../../components/tasks/auditResults';
 import type { IconComponent } from '../../components/ui';
 import type { Tone } from '../../theme';
 import type { AssetEvent, AssetStatus } from '../../types/assets';
-import { AUDIT_RESULTS } from '../tasks/auditResults';
-import { STATUS_TONES } from './assetDisplay';
 
 interface EventDisplay {
   title: string;

@@ -8,11 +8,13 @@ import { FormEmail } from '../../components/form/FormEmail';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { Button, Card, Notice } from '../../components/ui';
 import { useApiAction } from '../../hooks/useApi';
-import { emailField } from '../../rules/credentials';
+import { createEmailField } from '../../rules/credentials';
 import type { AuthScreenProps } from '../../types/routes/auth';
 import { AuthPage } from './components/AuthPage';
 
-const schema = z.object({ email: emailField('Enter your email address') });
+const schema = z.object({
+  email: createEmailField('Enter your email address'),
+});
 
 export function PasswordForgotScreen({
   navigation,

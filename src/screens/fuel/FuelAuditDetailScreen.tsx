@@ -1,10 +1,10 @@
+import { Reconciliation } from '../../components/fuel/Reconciliation';
 import { MissingRecordPage } from '../../components/MissingRecordPage';
 import { Button, StackPage } from '../../components/ui';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/routes';
 import { formatSiteCode } from '../../utils/formatSite';
 import { formatDate } from '../../utils/formatTime';
-import { Reconciliation } from './components/Reconciliation';
 
 /** A reconciliation on its own, because it outlives its audit's task in the replica. */
 export function FuelAuditDetailScreen({

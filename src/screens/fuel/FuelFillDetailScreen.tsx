@@ -1,3 +1,4 @@
+import { formatHours, formatLevel } from '../../components/fuel/formatFigures';
 import { MissingRecordPage } from '../../components/MissingRecordPage';
 import {
   StoredPhoto,
@@ -20,7 +21,6 @@ import { FillTraceCard } from './components/FillTraceCard';
 import { RecordByline, RecordLocation } from './components/RecordOrigin';
 import { ReviewPage } from './components/ReviewPage';
 import { ValidationNotices } from './components/ValidationStatus';
-import { formatHours, formatLevel } from './formatFigures';
 
 function FillSummaryCard({ fill }: { fill: FuelFill }) {
   const openViewer = useOpenPhotoViewer([fill.receiptPhotoId]);

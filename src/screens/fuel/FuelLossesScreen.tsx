@@ -23,8 +23,8 @@ import {
   type TechnicianDeliveries,
 } from '../../rules/fuelLosses';
 import type { ScreenProps } from '../../types/routes';
+import { sumBy } from '../../utils/arrays';
 import { formatCount, formatLitres } from '../../utils/formatText';
-import { sumBy } from '../../utils/sumBy';
 import { SiteLossCard, TechnicianDeliveriesCard } from './components/LossCards';
 import { SupervisorOnlyPage } from './components/SupervisorOnlyPage';
 

@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import Repeat from 'lucide-react-native/icons/repeat';
+import { listMeasures } from '../../components/fuel/formatFigures';
 import { MissingRecordPage } from '../../components/MissingRecordPage';
 import {
   Card,
@@ -23,7 +24,6 @@ import { RecordByline, RecordLocation } from './components/RecordOrigin';
 import { RecordIcon } from './components/RecordRow';
 import { ReviewPage } from './components/ReviewPage';
 import { ValidationNotices } from './components/ValidationStatus';
-import { listMeasures } from './formatFigures';
 
 function hasLowerCounter({ flags }: PowerReading): boolean {
   return flags.some(

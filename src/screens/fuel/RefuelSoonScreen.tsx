@@ -17,6 +17,7 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { selectRefuelSoon, type RefuelNeed } from '../../redux/fuel/selectors';
 import { REFUEL_SOON_DAYS, REFUEL_TARGET_PCT } from '../../rules/tank';
 import type { ScreenProps } from '../../types/routes';
+import { sumBy } from '../../utils/arrays';
 import {
   formatCount,
   formatDayCount,
@@ -24,7 +25,6 @@ import {
   formatPercent,
 } from '../../utils/formatText';
 import { formatRelativeTime } from '../../utils/formatTime';
-import { sumBy } from '../../utils/sumBy';
 import { DaysLeftPill, TankBar } from './components/TankCard';
 
 function RefuelCard({ site, tank }: RefuelNeed) {

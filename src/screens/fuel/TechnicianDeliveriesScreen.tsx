@@ -14,7 +14,7 @@ import { useAuthorName } from './useAuthorName';
 const getKey = (fill: FuelFill) => fill.id;
 const renderItem = (fill: FuelFill) => <FillRow fill={fill} showsSite />;
 
-function buildSections(fills: readonly FuelFill[]) {
+function groupFillsIntoSections(fills: readonly FuelFill[]) {
   return [
     {
       key: 'short',
@@ -40,7 +40,7 @@ export function TechnicianDeliveriesScreen({
     technician => technician.userId === userId,
   );
   const sections = useMemo(
-    () => buildSections(deliveries?.fills ?? []),
+    () => groupFillsIntoSections(deliveries?.fills ?? []),
     [deliveries],
   );
   return (

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
+import { formatRecordSite } from '../../components/fuel/formatFigures';
 import { RecordSyncStatus } from '../../components/sync/RecordSyncStatus';
 import {
   Card,
@@ -27,7 +28,6 @@ import { RecordIcon } from './components/RecordRow';
 import { SupervisorOnlyPage } from './components/SupervisorOnlyPage';
 import { getDetailRoute } from './detailRoute';
 import { listFlagMessages } from './flagMessages';
-import { formatRecordSite } from './formatFigures';
 import { useCanDecide } from './useReview';
 
 const TITLE = 'To validate';

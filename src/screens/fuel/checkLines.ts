@@ -1,3 +1,8 @@
+import {
+  formatBurnRate,
+  formatHours,
+  formatLevel,
+} from '../../components/fuel/formatFigures';
 import type { FillCheck, FillCheckCode, FuelFill } from '../../types/fuel';
 import {
   formatDistance,
@@ -6,7 +11,6 @@ import {
   formatQuantity,
 } from '../../utils/formatText';
 import { describeFillFlag } from './flagMessages';
-import { formatBurnRate, formatHours, formatLevel } from './formatFigures';
 
 export interface CheckLine {
   code: FillCheckCode;

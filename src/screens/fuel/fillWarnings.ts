@@ -4,7 +4,7 @@ import type { fillSchema } from '../../rules/fuelForms';
 import { hasTank } from '../../rules/tank';
 import type { FillCheckCode } from '../../types/fuel';
 import type { Site } from '../../types/records';
-import { parseNumberOrNull } from './parseNumberOrNull';
+import { parseNumberOrNull } from '../../utils/parseNumber';
 
 export type FillFormInput = z.input<typeof fillSchema>;
 export type FillWarnings = Partial<Record<FillCheckCode, string>>;

@@ -1,3 +1,9 @@
+import {
+  formatHours,
+  formatKwh,
+  formatLevel,
+  formatVolts,
+} from '../../components/fuel/formatFigures';
 import { getShortfallLitres } from '../../rules/fuelLosses';
 import { isFuelFill } from '../../rules/validation';
 import type {
@@ -9,12 +15,6 @@ import type {
 import { MINUTE_MS } from '../../utils/durations';
 import { formatDistance, formatLitres } from '../../utils/formatText';
 import { formatDuration } from '../../utils/formatTime';
-import {
-  formatHours,
-  formatKwh,
-  formatLevel,
-  formatVolts,
-} from './formatFigures';
 
 /** Technicians read these too, so none of them names the value that would have passed. */
 export function describeFillFlag(code: FillCheckCode, fill: FuelFill): string {

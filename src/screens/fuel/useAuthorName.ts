@@ -1,6 +1,5 @@
 import { useRecord } from '../../hooks/useRecords';
-
-export const UNKNOWN_USER_NAME = 'A colleague';
+import { UNKNOWN_USER_NAME } from '../../utils/formatText';
 
 /** A null `userId` is a reading that the monitoring system sent. */
 export function useAuthorName(userId: string | null): string {

@@ -6,7 +6,7 @@ import {
 import { useRelatedRecords } from '../../hooks/useRecords';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { FuelFill } from '../../types/fuel';
-import { sortNewestFirst } from '../../utils/sortNewestFirst';
+import { sortNewestFirst } from '../../utils/arrays';
 
 interface FillHistory extends HistoryPaging {
   /** Newest first. */

@@ -12,7 +12,7 @@ import { selectUnreadCount } from '../../redux/notifications/selectors';
 import { selectSites } from '../../redux/sites/selectors';
 import type { TabScreenProps } from '../../types/routes';
 import { formatCount } from '../../utils/formatText';
-import { AlarmSummaryCard, AlarmTiles } from './components/AlarmCounts';
+import { AlarmCountsCard, AlarmTiles } from './components/AlarmCounts';
 import { FirstDownload } from './components/FirstDownload';
 import { PoorHealthSection } from './components/PoorHealthSection';
 import { RemainingSetupSteps, SetupList } from './components/SetupList';
@@ -28,7 +28,7 @@ function SupervisorHome({ hasSites }: { hasSites: boolean }) {
   }
   return (
     <>
-      <AlarmSummaryCard />
+      <AlarmCountsCard />
       <RemainingSetupSteps />
       <TicketCountsCard />
       <WorkTiles />

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { emailField } from '../../rules/credentials';
-import { nameField } from '../../rules/formFields';
+import { createEmailField } from '../../rules/credentials';
+import { createNameField } from '../../rules/formFields';
 import { ROLE_LABELS } from '../../rules/team';
 
 export const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(
@@ -11,7 +11,7 @@ export const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(
 );
 
 const memberFields = z.object({
-  name: nameField('Enter their name'),
+  name: createNameField('Enter their name'),
   role: z.enum(['technician', 'supervisor']),
   isAdmin: z.boolean(),
   regionIds: z.array(z.string()),
@@ -34,7 +34,7 @@ function hasRegionAccess(values: MemberValues): boolean {
 }
 
 export const invitationSchema = memberFields
-  .extend({ email: emailField('Enter their email address') })
+  .extend({ email: createEmailField('Enter their email address') })
   .refine(hasRegionAccess, REGION_REQUIRED);
 
 /** `hasUnmanagedRegions`: the member has regions that the editing supervisor cannot change. */

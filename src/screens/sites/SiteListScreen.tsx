@@ -6,18 +6,14 @@ import { useListFilter } from '../../hooks/useListFilter';
 import { useIsLoading } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useSiteSummaries } from '../../hooks/useSites';
+import type { SiteOrder } from '../../redux/sites/order';
+import { sortSites } from '../../redux/sites/order';
 import type { SiteSummary } from '../../redux/sites/selectors';
 import type { TabScreenProps } from '../../types/routes';
 import { SiteCard } from './components/SiteCard';
 import { SiteListEmptyState } from './components/SiteListEmptyState';
 import { SiteListToolbar } from './components/SiteListToolbar';
-import {
-  EMPTY_SITE_FILTERS,
-  matchesSiteFilters,
-  searchSites,
-  sortSites,
-  type SiteOrder,
-} from './filters';
+import { EMPTY_SITE_FILTERS, matchesSiteFilters, searchSites } from './filters';
 
 const getKey = (summary: SiteSummary) => summary.id;
 const renderItem = (summary: SiteSummary) => <SiteCard summary={summary} />;

@@ -1,7 +1,8 @@
 import { buildAlarm, buildSite, buildTicket } from '../../../test/factories';
 import { startTestApp } from '../../../test/startTestApp';
+import { sortSites } from '../../redux/sites/order';
 import { selectSiteSummaries } from '../../redux/sites/selectors';
-import { EMPTY_SITE_FILTERS, matchesSiteFilters, sortSites } from './filters';
+import { EMPTY_SITE_FILTERS, matchesSiteFilters } from './filters';
 
 async function buildSummaries() {
   const healthySite = buildSite({ code: 'A', regionId: 'other-region' });

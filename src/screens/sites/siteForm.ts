@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import {
   choiceField,
-  codeField,
-  nameField,
-  numberField,
-  optionalNumberField,
+  createCodeField,
+  createNameField,
+  createNumberField,
+  createOptionalNumberField,
 } from '../../rules/formFields';
 import type { Site } from '../../types/records';
 
@@ -21,18 +21,18 @@ function createCoordinateField(
     .string()
     .nullable()
     .transform(text => text ?? '')
-    .pipe(numberField({ requiredMessage, min: -limit, max: limit }));
+    .pipe(createNumberField({ requiredMessage, min: -limit, max: limit }));
 }
 
 export const siteSchema = z
   .object({
-    code: codeField('Enter the site code'),
-    name: nameField('Enter the site name'),
+    code: createCodeField('Enter the site code'),
+    name: createNameField('Enter the site name'),
     regionId: choiceField('Choose a region'),
     technicianId: z.string().nullable(),
     lat: createCoordinateField('Enter the latitude', 90),
     lng: createCoordinateField('Enter the longitude', 180),
-    tankCapacityL: optionalNumberField({
+    tankCapacityL: createOptionalNumberField({
       min: 0,
       max: MAX_TANK_CAPACITY_L,
     })
@@ -41,7 +41,7 @@ export const siteSchema = z
         litres => litres === 0 || litres >= MIN_TANK_CAPACITY_L,
         `Enter ${MIN_TANK_CAPACITY_L} or more, or leave it empty`,
       ),
-    burnRateLph: optionalNumberField({ max: MAX_BURN_RATE_LPH }).refine(
+    burnRateLph: createOptionalNumberField({ max: MAX_BURN_RATE_LPH }).refine(
       rate => rate === null || rate > 0,
       'Enter more than 0, or leave it empty',
     ),

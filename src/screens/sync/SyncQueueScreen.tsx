@@ -20,7 +20,7 @@ import { QueueItemCard } from './components/QueueItemCard';
 const getKey = (item: QueueItem) => item.id;
 const renderItem = (item: QueueItem) => <QueueItemCard item={item} />;
 
-function buildSections(items: readonly QueueItem[]) {
+function groupQueueIntoSections(items: readonly QueueItem[]) {
   return [
     {
       key: 'failed',
@@ -45,7 +45,7 @@ export function SyncQueueScreen({ navigation }: ScreenProps<'SyncQueue'>) {
   const isHydrated = useAppSelector(state => state.syncStatus.isHydrated);
   const sync = useAsyncAction(syncNow);
   const refresh = useRefresh();
-  const sections = useMemo(() => buildSections(items), [items]);
+  const sections = useMemo(() => groupQueueIntoSections(items), [items]);
   return (
     <StackPage
       title="Sync queue"

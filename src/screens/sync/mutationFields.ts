@@ -1,3 +1,4 @@
+import { formatAnswer } from '../../components/tasks/answerText';
 import type { RecordReader } from '../../rules/mutations/definition';
 import { TASK_TYPE_LABELS } from '../../rules/tasks';
 import type { Mutation, PayloadOf } from '../../types/mutations';
@@ -7,7 +8,6 @@ import { formatSiteLabel } from '../../utils/formatSite';
 import { formatItemValue, formatRepeatDays } from '../../utils/formatTask';
 import { formatLitres } from '../../utils/formatText';
 import { formatDate } from '../../utils/formatTime';
-import { formatAnswer } from '../tasks/answerText';
 
 export interface MutationField {
   label: string;

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { LocationNotice } from '../../components/LocationNotice';
 import { MissingRecordPage } from '../../components/MissingRecordPage';
 import { RecordSyncNotice } from '../../components/sync/RecordSyncStatus';
+import { AssignTaskSheet } from '../../components/tasks/AssignTaskSheet';
 import {
   Button,
   Card,
@@ -23,7 +24,6 @@ import { selectTaskState } from '../../redux/tasks/selectors';
 import { isTaskFinal, TASK_TYPE_LABELS } from '../../rules/tasks';
 import type { ScreenProps } from '../../types/routes';
 import type { ScheduledTask } from '../../types/tasks';
-import { AssignTaskSheet } from './components/AssignTaskSheet';
 import { ChecklistPreview } from './components/ChecklistPreview';
 import { SubmissionList } from './components/SubmissionList';
 import { TaskMenu } from './components/TaskMenu';

@@ -19,7 +19,11 @@ import type { ScheduledTask, TaskView } from '../../types/tasks';
 import { TaskCard } from './components/TaskCard';
 import { TaskFilterChips } from './components/TaskFilterChips';
 import { TaskListEmptyState } from './components/TaskListEmptyState';
-import { getDefaultView, matchesTaskFilters, NO_TASK_FILTERS } from './filters';
+import {
+  getDefaultView,
+  matchesTaskFilters,
+  EMPTY_TASK_FILTERS,
+} from './filters';
 
 const VIEW_OPTIONS = [
   { value: 'overdue', label: 'Overdue' },
@@ -42,7 +46,7 @@ export function TaskListScreen({ route, navigation }: TabScreenProps<'Tasks'>) {
   const list = useListFilter({
     items: views[view],
     matches: matchesTaskFilters,
-    emptyFilters: NO_TASK_FILTERS,
+    emptyFilters: EMPTY_TASK_FILTERS,
   });
   const sections = useMemo(() => {
     const missedTasks = views.missed.filter(task =>

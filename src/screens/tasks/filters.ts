@@ -10,7 +10,7 @@ export interface TaskFilters {
   assigneeId: string | null;
 }
 
-export const NO_TASK_FILTERS: TaskFilters = {
+export const EMPTY_TASK_FILTERS: TaskFilters = {
   type: null,
   siteId: null,
   assigneeId: null,

@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { assetSchema } from '../../components/assets/assetForm';
 import { checkAnswer } from '../../rules/checklistAnswers';
 import {
-  numberField,
-  optionalNumberField,
-  optionalTextField,
+  createNumberField,
+  createOptionalNumberField,
+  createOptionalTextField,
 } from '../../rules/formFields';
 import { MAX_HOUR_METER } from '../../rules/fuelForms';
 import type {
@@ -12,7 +13,6 @@ import type {
   ChecklistAnswerInput,
   ChecklistItem,
 } from '../../types/tasks';
-import { assetSchema } from '../assets/assetForm';
 
 const MAX_ANSWER_MAGNITUDE = 1e12;
 
@@ -61,8 +61,8 @@ export interface AuditScope {
   hasTank: boolean;
 }
 
-const textSchema = optionalTextField();
-const numberSchema = optionalNumberField({
+const textSchema = createOptionalTextField();
+const numberSchema = createOptionalNumberField({
   min: -MAX_ANSWER_MAGNITUDE,
   max: MAX_ANSWER_MAGNITUDE,
 });
@@ -144,7 +144,7 @@ export function createRunSchema(
 ): z.ZodType<RunOutput, RunInput> {
   const createReadingField = (requiredMessage: string, max: number) =>
     auditScope?.hasTank
-      ? numberField({ requiredMessage, min: 0, max })
+      ? createNumberField({ requiredMessage, min: 0, max })
       : z.string().transform(() => null);
   return z
     .object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { choiceField, numberField } from '../../rules/formFields';
+import { choiceField, createNumberField } from '../../rules/formFields';
 import { MAX_MUTATIONS_PER_SUBMIT } from '../../rules/limits';
 import { MAX_REPEAT_DAYS, TASK_TYPE_LABELS } from '../../rules/tasks';
 import type { Site, User } from '../../types/records';
@@ -15,7 +15,7 @@ export const TASK_TYPE_OPTIONS = [
 
 export const timingSchema = z.object({
   dueOn: choiceField('Choose a due date'),
-  repeatDays: numberField({
+  repeatDays: createNumberField({
     requiredMessage: 'Enter the days between visits, or 0 for once',
     min: 0,
     max: MAX_REPEAT_DAYS,

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import {
-  nameField,
-  optionalNameField,
-  optionalNumberField,
+  createNameField,
+  createOptionalNameField,
+  createOptionalNumberField,
 } from '../../rules/formFields';
 import type { ChecklistItem, ChecklistItemKind } from '../../types/tasks';
 
 export const MAX_ITEM_COUNT = 200;
 const MAX_BOUND_MAGNITUDE = 1e12;
 
-const boundField = optionalNumberField({
+const boundField = createOptionalNumberField({
   min: -MAX_BOUND_MAGNITUDE,
   max: MAX_BOUND_MAGNITUDE,
 });
@@ -17,12 +17,12 @@ const boundField = optionalNumberField({
 export const itemSchema = z
   .object({
     id: z.string(),
-    label: nameField('Say what to check'),
+    label: createNameField('Say what to check'),
     kind: z.enum(['bool', 'number', 'text', 'photo']),
     required: z.boolean(),
     min: boundField,
     max: boundField,
-    unit: optionalNameField(),
+    unit: createOptionalNameField(),
   })
   .refine(({ min, max }) => min === null || max === null || min <= max, {
     path: ['max'],
@@ -30,7 +30,7 @@ export const itemSchema = z
   });
 
 export const templateSchema = z.object({
-  name: nameField('Enter a name'),
+  name: createNameField('Enter a name'),
   items: z
     .array(itemSchema)
     .min(1, 'Add at least one item')

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { LocationNotice } from '../../components/LocationNotice';
 import { MissingRecordPage } from '../../components/MissingRecordPage';
 import { RecordSyncNotice } from '../../components/sync/RecordSyncStatus';
+import { AssignTicketSheet } from '../../components/tickets/AssignTicketSheet';
 import {
   ActionSheet,
   Button,
@@ -16,7 +17,6 @@ import { useStartTicket } from '../../hooks/useStartTicket';
 import { formatTicketHeading } from '../../rules/tickets';
 import type { Ticket } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
-import { AssignTicketSheet } from './components/AssignTicketSheet';
 import { TicketSummary } from './components/TicketSummary';
 import { TicketTimeline } from './components/TicketTimeline';
 import { formatTicketOrigin } from './timeline';

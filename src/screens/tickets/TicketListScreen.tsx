@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useCallback, useState } from 'react';
 import { CreateMenu } from '../../components/CreateMenu';
 import { SyncBanner } from '../../components/sync/SyncBanner';
+import { AssignTicketSheet } from '../../components/tickets/AssignTicketSheet';
 import {
   EmptyState,
   IconButton,
@@ -19,7 +20,6 @@ import { useIsSupervisor } from '../../hooks/useSession';
 import type { Ticket } from '../../types/records';
 import type { TabScreenProps } from '../../types/routes';
 import type { TicketView } from '../../types/routes/tickets';
-import { AssignTicketSheet } from './components/AssignTicketSheet';
 import {
   ClearedTicketsNotice,
   useCancellableClearedTickets,

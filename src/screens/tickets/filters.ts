@@ -9,7 +9,7 @@ export interface TicketFilters {
   isOverdue: boolean;
 }
 
-export const NO_TICKET_FILTERS: TicketFilters = {
+export const EMPTY_TICKET_FILTERS: TicketFilters = {
   severities: [],
   siteId: null,
   status: null,

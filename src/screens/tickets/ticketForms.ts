@@ -1,18 +1,18 @@
 import { z } from 'zod';
 import {
   choiceField,
-  nameField,
-  optionalTextField,
-  photoIdsField,
-  requiredTextField,
+  createNameField,
+  createOptionalTextField,
+  createPhotoIdsField,
+  createRequiredTextField,
 } from '../../rules/formFields';
 import type { MutationInput } from '../../types/mutations';
 import type { Severity, Ticket } from '../../types/records';
 import type { TicketNoteAction } from '../../types/routes/tickets';
 
 export const ticketEditSchema = z.object({
-  title: nameField('Say what is wrong'),
-  description: optionalTextField(),
+  title: createNameField('Say what is wrong'),
+  description: createOptionalTextField(),
   severity: choiceField<Severity>('Choose a severity'),
   assetId: z.string().nullable(),
 });
@@ -25,8 +25,8 @@ export const ticketCreateSchema = ticketEditSchema.extend({
 export type TicketEditInput = z.input<typeof ticketEditSchema>;
 
 const noteSchema = z.object({
-  text: optionalTextField(),
-  photoIds: photoIdsField(),
+  text: createOptionalTextField(),
+  photoIds: createPhotoIdsField(),
 });
 
 export type NoteValues = z.output<typeof noteSchema>;
@@ -66,7 +66,7 @@ export const NOTE_FORMS: Record<TicketNoteAction, NoteForm> = {
     successMessage: 'Ticket resolved',
     isFieldAction: true,
     schema: noteSchema.extend({
-      text: requiredTextField('Describe the work done'),
+      text: createRequiredTextField('Describe the work done'),
     }),
   },
   reopen: {
@@ -86,7 +86,7 @@ export const NOTE_FORMS: Record<TicketNoteAction, NoteForm> = {
     successMessage: 'Ticket cancelled',
     isFieldAction: false,
     schema: noteSchema.extend({
-      text: requiredTextField('Give a reason for cancelling'),
+      text: createRequiredTextField('Give a reason for cancelling'),
     }),
   },
 };

@@ -5,17 +5,17 @@ import {
   SUPERVISOR,
   TECHNICIAN,
 } from '../../../test/factories';
+import { getTicketTiming } from '../../components/tickets/ticketTiming';
 import { compareTickets, isOwnTicket } from '../../rules/tickets';
 import { getTicketFacts } from '../../rules/ticketTransitions';
 import type { TicketStatus } from '../../types/records';
 import { getActionLayout } from './actionLayout';
 import {
   matchesTicketFilters,
-  NO_TICKET_FILTERS,
+  EMPTY_TICKET_FILTERS,
   searchTickets,
   type TicketFilters,
 } from './filters';
-import { getTicketTiming } from './ticketTiming';
 import { sortTimeline } from './timeline';
 
 const NOW_MS = Date.parse(NOW_ISO);
@@ -94,7 +94,7 @@ describe('matchesTicketFilters', () => {
     expect(
       matchesTicketFilters(
         ticket,
-        { ...NO_TICKET_FILTERS, ...filters },
+        { ...EMPTY_TICKET_FILTERS, ...filters },
         NOW_MS,
       ),
     ).toBe(expected);

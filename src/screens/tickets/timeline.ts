@@ -1,7 +1,6 @@
 import type { Ticket, TicketUpdate } from '../../types/records';
 import { compareTimestamps } from '../../utils/arrays';
-
-export const UNKNOWN_USER_NAME = 'A colleague';
+import { UNKNOWN_USER_NAME } from '../../utils/formatText';
 
 /** Newest first. The creation entry has the ticket's id and is always last. */
 export function sortTimeline(updates: readonly TicketUpdate[]): TicketUpdate[] {

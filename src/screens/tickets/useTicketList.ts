@@ -9,7 +9,7 @@ import type { Ticket } from '../../types/records';
 import type { TicketListParams, TicketView } from '../../types/routes/tickets';
 import {
   matchesTicketFilters,
-  NO_TICKET_FILTERS,
+  EMPTY_TICKET_FILTERS,
   searchTickets,
   type TicketFilters,
 } from './filters';
@@ -33,7 +33,7 @@ export function useTicketList(params: TicketListParams): TicketList {
         matchesTicketFilters(ticket, filters, now),
       [now],
     ),
-    emptyFilters: NO_TICKET_FILTERS,
+    emptyFilters: EMPTY_TICKET_FILTERS,
     initialFilters: params,
   });
 

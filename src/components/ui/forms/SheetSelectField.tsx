@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Option } from '../controls/types';
 import { MultiOptionSheet, OptionSheet } from '../overlays/OptionSheet';
 import { Field, type FieldProps } from './Field';
@@ -11,6 +11,47 @@ interface SheetTexts {
   emptyMessage?: string;
 }
 
+interface SheetFieldProps extends FieldProps {
+  valueLabel: string | undefined;
+  placeholder?: string;
+  disabled?: boolean;
+  renderSheet(props: {
+    visible: boolean;
+    title: string;
+    onClose(): void;
+  }): ReactNode;
+}
+
+function SheetField({
+  valueLabel,
+  placeholder = 'Choose',
+  disabled,
+  renderSheet,
+  ...fieldProps
+}: SheetFieldProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { label, error, warning } = fieldProps;
+  return (
+    <Field {...fieldProps}>
+      <ValueButton
+        label={label}
+        valueLabel={valueLabel}
+        placeholder={placeholder}
+        icon={ChevronDown}
+        error={error}
+        warning={warning}
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+      />
+      {renderSheet({
+        visible: isOpen,
+        title: label,
+        onClose: () => setIsOpen(false),
+      })}
+    </Field>
+  );
+}
+
 export type SheetSelectFieldProps<Value extends string> =
   SelectFieldProps<Value> & SheetTexts;
 
@@ -19,39 +60,29 @@ export function SheetSelectField<Value extends string>({
   options,
   value,
   onChange,
-  placeholder = 'Choose',
+  placeholder,
   clearOption,
-  disabled,
   searchPlaceholder,
   emptyMessage,
   ...fieldProps
 }: SheetSelectFieldProps<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
-  const { label, error, warning } = fieldProps;
   return (
-    <Field {...fieldProps}>
-      <ValueButton
-        label={label}
-        valueLabel={options.find(option => option.value === value)?.label}
-        placeholder={clearOption?.label ?? placeholder}
-        icon={ChevronDown}
-        error={error}
-        warning={warning}
-        disabled={disabled}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        visible={isOpen}
-        title={label}
-        options={options}
-        value={value}
-        onSelect={onChange}
-        clearOption={clearOption}
-        searchPlaceholder={searchPlaceholder}
-        emptyMessage={emptyMessage}
-        onClose={() => setIsOpen(false)}
-      />
-    </Field>
+    <SheetField
+      {...fieldProps}
+      valueLabel={options.find(option => option.value === value)?.label}
+      placeholder={clearOption?.label ?? placeholder}
+      renderSheet={sheetProps => (
+        <OptionSheet
+          {...sheetProps}
+          options={options}
+          value={value}
+          onSelect={onChange}
+          clearOption={clearOption}
+          searchPlaceholder={searchPlaceholder}
+          emptyMessage={emptyMessage}
+        />
+      )}
+    />
   );
 }
 
@@ -83,36 +114,24 @@ export function MultiSelectField<Value extends string>({
   options,
   values,
   onChange,
-  placeholder = 'Choose',
-  disabled,
   searchPlaceholder,
   emptyMessage,
   ...fieldProps
 }: MultiSelectFieldProps<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
-  const { label, error, warning } = fieldProps;
   return (
-    <Field {...fieldProps}>
-      <ValueButton
-        label={label}
-        valueLabel={describeSelection(options, values)}
-        placeholder={placeholder}
-        icon={ChevronDown}
-        error={error}
-        warning={warning}
-        disabled={disabled}
-        onPress={() => setIsOpen(true)}
-      />
-      <MultiOptionSheet
-        visible={isOpen}
-        title={label}
-        options={options}
-        values={values}
-        onChange={onChange}
-        searchPlaceholder={searchPlaceholder}
-        emptyMessage={emptyMessage}
-        onClose={() => setIsOpen(false)}
-      />
-    </Field>
+    <SheetField
+      {...fieldProps}
+      valueLabel={describeSelection(options, values)}
+      renderSheet={sheetProps => (
+        <MultiOptionSheet
+          {...sheetProps}
+          options={options}
+          values={values}
+          onChange={onChange}
+          searchPlaceholder={searchPlaceholder}
+          emptyMessage={emptyMessage}
+        />
+      )}
+    />
   );
 }

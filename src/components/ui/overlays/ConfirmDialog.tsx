@@ -29,7 +29,7 @@ interface ConfirmDialogProps extends ConfirmOptions {
   onCancel(): void;
 }
 
-export function ConfirmDialog({
+function ConfirmDialog({
   visible,
   title,
   message,

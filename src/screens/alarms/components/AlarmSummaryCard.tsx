@@ -1,3 +1,4 @@
+import { getAlarmTitle } from '../../../components/alarms/alarmText';
 import { SeverityPill } from '../../../components/SeverityPill';
 import {
   Card,
@@ -12,9 +13,8 @@ import { useNow } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
 import { isAlarmOpen } from '../../../rules/alarms';
 import type { Alarm } from '../../../types/records';
-import { formatCount } from '../../../utils/formatText';
+import { formatCount, UNKNOWN_USER_NAME } from '../../../utils/formatText';
 import { formatDateTime } from '../../../utils/formatTime';
-import { getAlarmTitle } from '../alarmText';
 
 const SOURCE_LABELS: Record<Alarm['source'], string> = {
   integration: 'Monitoring',
@@ -68,7 +68,7 @@ export function AlarmSummaryCard({ alarm }: { alarm: Alarm }) {
         {acknowledgedAt !== null && (
           <LabeledValue
             label="Acknowledged by"
-            value={acknowledger?.name ?? 'A colleague'}
+            value={acknowledger?.name ?? UNKNOWN_USER_NAME}
           >
             <Text variant="caption">
               {formatDateTime(acknowledgedAt, nowMs)}

@@ -1,10 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { AlarmHistory } from '../../../components/alarms/AlarmHistory';
+import { AlarmRow } from '../../../components/alarms/AlarmRow';
 import { EmptyState, RowGroup } from '../../../components/ui';
 import { useRelatedRecords } from '../../../hooks/useRecords';
 import { compareAlarms, isAlarmOpen } from '../../../rules/alarms';
 import type { Site } from '../../../types/records';
-import { AlarmHistory } from './AlarmHistory';
-import { AlarmRow } from './AlarmRow';
 
 export function SiteAlarmsTab({ site }: { site: Site }) {
   const alarms = useRelatedRecords('alarm', 'siteId', site.id);

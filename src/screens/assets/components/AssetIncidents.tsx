@@ -1,3 +1,5 @@
+import { AlarmRow } from '../../../components/alarms/AlarmRow';
+import { TicketRow } from '../../../components/tickets/TicketRow';
 import { RowGroup, SectionHeader } from '../../../components/ui';
 import { useRelatedRecords } from '../../../hooks/useRecords';
 import { compareAlarms, isAlarmOpen } from '../../../rules/alarms';
@@ -6,8 +8,6 @@ import {
   formatTicketNumber,
   isTicketOpen,
 } from '../../../rules/tickets';
-import { AlarmRow } from '../../alarms/components/AlarmRow';
-import { TicketRow } from '../../tickets/components/TicketRow';
 
 /** The open alarms and open tickets of an asset. */
 export function AssetIncidents({ assetId }: { assetId: string }) {

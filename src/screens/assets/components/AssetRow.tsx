@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { CATEGORY_ICONS } from '../../../components/assets/assetDisplay';
 import { RecordSyncStatus } from '../../../components/sync/RecordSyncStatus';
 import { IconTile, ListRow, Text } from '../../../components/ui';
 import { useRecord } from '../../../hooks/useRecords';
 import type { Asset } from '../../../types/records';
 import { formatNameplate } from '../../../utils/formatAsset';
 import { formatSiteLabel } from '../../../utils/formatSite';
-import { CATEGORY_ICONS } from '../assetDisplay';
 import { AssetStatusPill } from './AssetStatusPill';
 
 interface AssetRowProps {

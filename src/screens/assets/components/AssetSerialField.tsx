@@ -1,8 +1,8 @@
 import { useFormContext, useWatch } from 'react-hook-form';
+import type { AssetInput } from '../../../components/assets/assetForm';
 import { FormText } from '../../../components/form/FormFields';
 import { useSerialMatches } from '../../../hooks/useSerialMatches';
 import { findDuplicateAsset } from '../../../rules/assets';
-import type { AssetInput } from '../assetForm';
 
 /** Warns of a duplicate make and serial, without blocking the save. */
 export function AssetSerialField({ assetId }: { assetId: string }) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import { CATEGORY_ICONS } from '../../../components/assets/assetDisplay';
 import {
   Card,
   Divider,
@@ -16,7 +17,6 @@ import { ASSET_CATEGORY_LABELS } from '../../../rules/assets';
 import type { Asset } from '../../../types/records';
 import { formatSiteLabel } from '../../../utils/formatSite';
 import { formatDate } from '../../../utils/formatTime';
-import { CATEGORY_ICONS } from '../assetDisplay';
 import { AssetStatusPill } from './AssetStatusPill';
 
 function OptionalValue({

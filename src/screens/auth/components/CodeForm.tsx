@@ -10,14 +10,14 @@ import { Button, Card } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useRuntime } from '../../../hooks/useRuntime';
 import {
+  createNewPasswordField,
   NEW_PASSWORD_HINT,
-  newPasswordField,
 } from '../../../rules/credentials';
-import { codeField } from '../../../rules/formFields';
+import { createCodeField } from '../../../rules/formFields';
 
 const schema = z.object({
-  code: codeField('Enter the code'),
-  password: newPasswordField(),
+  code: createCodeField('Enter the code'),
+  password: createNewPasswordField(),
 });
 
 interface CodeFormProps {

@@ -11,12 +11,15 @@ import { Button, Card } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSignInDetails } from '../../../hooks/useSession';
-import { emailField, passwordField } from '../../../rules/credentials';
+import {
+  createEmailField,
+  createPasswordField,
+} from '../../../rules/credentials';
 import { spacing } from '../../../theme';
 
 const schema = z.object({
-  email: emailField('Enter your email address'),
-  password: passwordField('Enter your password'),
+  email: createEmailField('Enter your email address'),
+  password: createPasswordField('Enter your password'),
 });
 
 interface SignInFormProps {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Circle, Polygon, Rect, Svg } from 'react-native-svg';
+import { formatDayAndMonth } from '../../../components/fuel/formatFigures';
 import { Touchable } from '../../../components/ui';
 import type { ConsumptionDay } from '../../../rules/consumption';
 import { tones } from '../../../theme';
-import { formatDayAndMonth } from '../formatFigures';
 import {
   AxisLabel,
   getAxisWidth,

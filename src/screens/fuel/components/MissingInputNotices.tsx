@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {
+  formatBurnRate,
+  formatDayAndMonth,
+} from '../../../components/fuel/formatFigures';
 import { Notice } from '../../../components/ui';
 import { useIsSupervisor } from '../../../hooks/useSession';
 import { hasSensorData } from '../../../rules/consumption';
 import { hasTank } from '../../../rules/tank';
 import type { SiteConsumption } from '../../../types/fuel';
 import type { Site } from '../../../types/records';
-import { formatBurnRate, formatDayAndMonth } from '../formatFigures';
 
 interface MissingInputProps {
   site: Site;

@@ -10,7 +10,7 @@ import {
 import { getLatestValue } from '../../../rules/latestValues';
 import { hasTank } from '../../../rules/tank';
 import type { Site } from '../../../types/records';
-import { parseNumberOrNull } from '../parseNumberOrNull';
+import { parseNumberOrNull } from '../../../utils/parseNumber';
 import { useFocusedField } from '../useFocusedField';
 
 type ReadingFormInput = z.input<typeof readingSchema>;

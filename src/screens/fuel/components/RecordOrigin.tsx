@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import { formatRecordSite } from '../../../components/fuel/formatFigures';
 import { IconTile, ListRow, RowGroup, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
 import type { ValidatedRecord } from '../../../types/fuel';
 import { formatCoordinates, formatDistance } from '../../../utils/formatText';
 import { formatDateTime } from '../../../utils/formatTime';
-import { formatRecordSite } from '../formatFigures';
 import { useAuthorName } from '../useAuthorName';
 
 /** "Musa Bello · Yesterday 15:42". */

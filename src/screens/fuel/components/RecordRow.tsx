@@ -2,6 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { memo } from 'react';
+import {
+  formatRecordSite,
+  listMeasures,
+} from '../../../components/fuel/formatFigures';
 import { RecordSyncStatus } from '../../../components/sync/RecordSyncStatus';
 import { IconTile, ListRow, Text } from '../../../components/ui';
 import { useRecord } from '../../../hooks/useRecords';
@@ -13,7 +17,6 @@ import type {
   ValidatedRecord,
 } from '../../../types/fuel';
 import { formatLitres } from '../../../utils/formatText';
-import { formatRecordSite, listMeasures } from '../formatFigures';
 import { RecordByline } from './RecordOrigin';
 import { ValidationPill } from './ValidationStatus';
 

@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { FormText } from '../../../components/form/FormFields';
+import { formatRecordSite } from '../../../components/fuel/formatFigures';
 import { Button, Notice, Sheet, useConfirm } from '../../../components/ui';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { rejectionSchema } from '../../../rules/fuelForms';
 import { buildRejection } from '../../../rules/validation';
 import type { ValidatedRecord } from '../../../types/fuel';
 import { getDetailRoute } from '../detailRoute';
-import { formatRecordSite } from '../formatFigures';
 import { useAuthorName } from '../useAuthorName';
 
 interface RejectSheetProps {

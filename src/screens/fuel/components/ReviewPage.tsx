@@ -5,6 +5,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
+import { formatRecordSite } from '../../../components/fuel/formatFigures';
 import { RecordSyncNotice } from '../../../components/sync/RecordSyncStatus';
 import {
   ActionSheet,
@@ -17,7 +18,6 @@ import { useRefresh } from '../../../hooks/useRefresh';
 import { useSubmitMutation } from '../../../hooks/useSubmitMutation';
 import { buildApproval } from '../../../rules/validation';
 import type { ValidatedRecord } from '../../../types/fuel';
-import { formatRecordSite } from '../formatFigures';
 import { useReview } from '../useReview';
 import { DecisionButtons } from './DecisionButtons';
 import { RejectSheet } from './RejectSheet';

@@ -1,8 +1,11 @@
+import {
+  formatDaysLeft,
+  getTankTone,
+} from '../../../components/fuel/formatFigures';
 import { Text } from '../../../components/ui';
 import { useRecord } from '../../../hooks/useRecords';
 import { hasTank } from '../../../rules/tank';
 import { formatPercent } from '../../../utils/formatText';
-import { formatDaysLeft, getTankTone } from '../formatFigures';
 import { useTankStatus } from '../useTankStatus';
 
 /** "8% · 1 day", the value under a site card's "Fuel" label. */

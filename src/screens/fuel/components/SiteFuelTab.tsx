@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Scale from 'lucide-react-native/icons/scale';
+import { formatLoss } from '../../../components/fuel/formatFigures';
+import { describeAuditOutcome } from '../../../components/fuel/ledgerLines';
 import {
   Card,
   Column,
@@ -15,11 +17,8 @@ import { useRecord, useRelatedRecords } from '../../../hooks/useRecords';
 import { hasTank } from '../../../rules/tank';
 import type { FuelAudit } from '../../../types/fuel';
 import type { Site } from '../../../types/records';
-import { compareTimestamps } from '../../../utils/arrays';
+import { compareTimestamps, sortNewestFirst } from '../../../utils/arrays';
 import { formatDate } from '../../../utils/formatTime';
-import { sortNewestFirst } from '../../../utils/sortNewestFirst';
-import { formatLoss } from '../formatFigures';
-import { describeAuditOutcome } from '../ledgerLines';
 import { ConsumptionCard } from './ConsumptionCard';
 import { MissingInputNotices } from './MissingInputNotices';
 import { FillRow, ReadingRow } from './RecordRow';

@@ -1,4 +1,11 @@
 import {
+  formatDaysLeft,
+  formatHours,
+  formatKwh,
+  formatVolts,
+  getTankTone,
+} from '../../../components/fuel/formatFigures';
+import {
   Card,
   Column,
   LabeledValue,
@@ -15,13 +22,6 @@ import type { SiteConsumption } from '../../../types/fuel';
 import type { Site } from '../../../types/records';
 import { formatLitres } from '../../../utils/formatText';
 import { formatRelativeTime } from '../../../utils/formatTime';
-import {
-  formatDaysLeft,
-  formatHours,
-  formatKwh,
-  formatVolts,
-  getTankTone,
-} from '../formatFigures';
 import { useTankStatus } from '../useTankStatus';
 
 const SOURCE_LABELS = { sensor: 'measured', recorded: 'recorded' };

@@ -54,7 +54,7 @@ function LiveIndicator() {
   );
 }
 
-export function AlarmSummaryCard() {
+export function AlarmCountsCard() {
   return (
     <Card variant="hero">
       <Row justify="space-between" wrap>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo } from 'react';
+import { HEALTH_TONES } from '../../../components/sites/healthDisplay';
 import {
   HealthRing,
   IconTile,
@@ -10,9 +11,8 @@ import {
 } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useSiteSummaries } from '../../../hooks/useSites';
+import { sortSites } from '../../../redux/sites/order';
 import { formatSiteLabel } from '../../../utils/formatSite';
-import { sortSites } from '../../sites/filters';
-import { HEALTH_TONES } from '../../sites/healthDisplay';
 import { formatHealthCauses } from '../homeText';
 
 const MAX_ROW_COUNT = 3;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { TICKET_STATUS_TONES } from '../../../components/tickets/TicketBadges';
 import {
   Card,
   LabeledValue,
@@ -15,7 +16,6 @@ import { selectTicketCounts } from '../../../redux/home/selectors';
 import { TICKET_STATUS_LABELS } from '../../../rules/tickets';
 import { sizes, spacing } from '../../../theme';
 import type { TicketListParams } from '../../../types/routes/tickets';
-import { TICKET_STATUS_TONES } from '../../tickets/components/TicketBadges';
 
 // A technician's own tickets are never unassigned.
 const TECHNICIAN_STATUSES = ['assigned', 'in_progress', 'resolved'] as const;

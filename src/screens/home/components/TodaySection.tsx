@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { TaskRow } from '../../../components/tasks/TaskRow';
+import { TicketRow } from '../../../components/tickets/TicketRow';
 import { ListRow, RowGroup, SectionHeader } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectAgenda } from '../../../redux/home/selectors';
 import { formatCount } from '../../../utils/formatText';
-import { TaskRow } from '../../tasks/components/TaskRow';
-import { TicketRow } from '../../tickets/components/TicketRow';
 
 const MAX_ROWS_PER_KIND = 4;
 

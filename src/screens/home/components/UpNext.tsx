@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { SeverityPill } from '../../../components/SeverityPill';
+import { TaskStatePill } from '../../../components/tasks/TaskBadges';
+import { getTicketTiming } from '../../../components/tickets/ticketTiming';
 import { Card, Text, useToast } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useNow } from '../../../hooks/useNow';
@@ -10,8 +12,6 @@ import { selectAgenda } from '../../../redux/home/selectors';
 import { TASK_TYPE_LABELS } from '../../../rules/tasks';
 import type { Ticket } from '../../../types/records';
 import type { ScheduledTask } from '../../../types/tasks';
-import { TaskStatePill } from '../../tasks/components/TaskBadges';
-import { getTicketTiming } from '../../tickets/ticketTiming';
 import { UpNextCard } from './UpNextCard';
 
 function UpNextTicket({ ticket }: { ticket: Ticket }) {

@@ -4,10 +4,10 @@ import { z } from 'zod';
 import { FormText } from '../../../components/form/FormFields';
 import { RequestFormSheet } from '../../../components/form/RequestFormSheet';
 import { useApiAction } from '../../../hooks/useApi';
-import { nameField } from '../../../rules/formFields';
+import { createNameField } from '../../../rules/formFields';
 import type { CreatedApiKey } from '../../../types/organisation';
 
-const schema = z.object({ name: nameField('Enter a name') });
+const schema = z.object({ name: createNameField('Enter a name') });
 
 interface ApiKeySheetProps {
   onCreated(apiKey: CreatedApiKey): void;

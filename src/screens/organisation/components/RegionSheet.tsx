@@ -9,12 +9,12 @@ import { RequestFormSheet } from '../../../components/form/RequestFormSheet';
 import { Button, useConfirm, useToast } from '../../../components/ui';
 import { useApiAction } from '../../../hooks/useApi';
 import { useOrganisation } from '../../../hooks/useSession';
-import { choiceField, nameField } from '../../../rules/formFields';
+import { choiceField, createNameField } from '../../../rules/formFields';
 import type { Region } from '../../../types/records';
 import { listTimeZoneOptions } from '../timeZones';
 
 const schema = z.object({
-  name: nameField('Enter a name'),
+  name: createNameField('Enter a name'),
   timeZone: choiceField('Choose a time zone'),
 });
 

@@ -8,14 +8,14 @@ import { useToast } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useRuntime } from '../../../hooks/useRuntime';
 import {
+  createNewPasswordField,
+  createPasswordField,
   NEW_PASSWORD_HINT,
-  newPasswordField,
-  passwordField,
 } from '../../../rules/credentials';
 
 const schema = z.object({
-  currentPassword: passwordField('Enter your current password'),
-  newPassword: newPasswordField(),
+  currentPassword: createPasswordField('Enter your current password'),
+  newPassword: createNewPasswordField(),
 });
 
 export function PasswordChangeSheet({ onClose }: { onClose(): void }) {

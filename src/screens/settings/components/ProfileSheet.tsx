@@ -7,9 +7,9 @@ import { RequestFormSheet } from '../../../components/form/RequestFormSheet';
 import { useToast } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { useSubmitMutation } from '../../../hooks/useSubmitMutation';
-import { nameField } from '../../../rules/formFields';
+import { createNameField } from '../../../rules/formFields';
 
-const schema = z.object({ name: nameField('Enter your name') });
+const schema = z.object({ name: createNameField('Enter your name') });
 
 export function ProfileSheet({ onClose }: { onClose(): void }) {
   const user = useCurrentUser();

@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import {
+  formatLastData,
+  HEALTH_TONES,
+} from '../../../components/sites/healthDisplay';
 import { RecordSyncStatus } from '../../../components/sync/RecordSyncStatus';
 import {
   Card,
@@ -14,7 +18,6 @@ import { useNow } from '../../../hooks/useNow';
 import type { SiteSummary } from '../../../redux/sites/selectors';
 import { SEVERITIES } from '../../../rules/severity';
 import { SiteFuelSummary } from '../../fuel/components/SiteFuelSummary';
-import { formatLastData, HEALTH_TONES } from '../healthDisplay';
 
 export const SiteCard = memo(function SiteCardContent({
   summary,

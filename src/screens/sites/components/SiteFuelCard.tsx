@@ -1,10 +1,10 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useWatch } from 'react-hook-form';
 import { FormNumber } from '../../../components/form/FormFields';
+import { formatBurnRate } from '../../../components/fuel/formatFigures';
 import { Button, Card, Notice, Text } from '../../../components/ui';
 import type { DraftForm } from '../../../hooks/useDraftForm';
 import { useRecord } from '../../../hooks/useRecords';
-import { formatBurnRate } from '../../fuel/formatFigures';
 import type { SiteFormInput, SiteFormOutput } from '../siteForm';
 
 interface SiteFuelCardProps {

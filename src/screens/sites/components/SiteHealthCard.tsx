@@ -1,6 +1,12 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet, View } from 'react-native';
 import {
+  formatDeductions,
+  formatLastData,
+  HEALTH_TITLES,
+  HEALTH_TONES,
+} from '../../../components/sites/healthDisplay';
+import {
   Card,
   Column,
   HealthRing,
@@ -15,12 +21,6 @@ import { useCurrentUser } from '../../../hooks/useSession';
 import type { SiteSummary } from '../../../redux/sites/selectors';
 import { spacing } from '../../../theme';
 import { formatCoordinates } from '../../../utils/formatText';
-import {
-  formatDeductions,
-  formatLastData,
-  HEALTH_TITLES,
-  HEALTH_TONES,
-} from '../healthDisplay';
 
 export function SiteHealthCard({ summary }: { summary: SiteSummary }) {
   const { site, health, hasNoData } = summary;

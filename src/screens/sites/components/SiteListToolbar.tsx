@@ -1,5 +1,6 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState } from 'react';
+import { HEALTH_TITLES } from '../../../components/sites/healthDisplay';
 import {
   ChipRow,
   FilterChip,
@@ -13,11 +14,11 @@ import {
 } from '../../../components/ui';
 import type { ListFilter } from '../../../hooks/useListFilter';
 import { useManagedRegionOptions } from '../../../hooks/useManagedRegionOptions';
+import type { SiteOrder } from '../../../redux/sites/order';
 import type { SiteSummary } from '../../../redux/sites/selectors';
 import type { HealthBand } from '../../../rules/health';
 import { formatCount, formatNumber } from '../../../utils/formatText';
-import type { SiteFilters, SiteOrder } from '../filters';
-import { HEALTH_TITLES } from '../healthDisplay';
+import type { SiteFilters } from '../filters';
 
 interface SiteListToolbarProps {
   list: ListFilter<SiteSummary, SiteFilters>;

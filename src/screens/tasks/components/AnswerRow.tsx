@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 import { PhotoStrip } from '../../../components/photos/PhotoStrip';
+import { formatAnswer } from '../../../components/tasks/answerText';
 import { Column, Pill, Row, Text } from '../../../components/ui';
 import { isAnswered, isFailedAnswer } from '../../../rules/checklistAnswers';
 import { spacing } from '../../../theme';
@@ -10,7 +11,6 @@ import type {
   ScheduledTask,
 } from '../../../types/tasks';
 import { formatItemRange } from '../../../utils/formatTask';
-import { formatAnswer } from '../answerText';
 import { RaiseTicketButton } from './RaiseTicketButton';
 
 interface AnswerRowProps {

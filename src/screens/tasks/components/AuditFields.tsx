@@ -3,6 +3,10 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { FormNumber } from '../../../components/form/FormFields';
 import {
+  AUDIT_RESULTS,
+  formatDuplicateWarning,
+} from '../../../components/tasks/auditResults';
+import {
   Button,
   Card,
   ChoiceField,
@@ -16,7 +20,6 @@ import { useLocalSerialMatches } from '../../../hooks/useSerialMatches';
 import type { Site } from '../../../types/records';
 import { formatAssetLabel, formatNameplate } from '../../../utils/formatAsset';
 import { formatCount, formatLitres } from '../../../utils/formatText';
-import { AUDIT_RESULTS, formatDuplicateWarning } from '../auditResults';
 import type { AuditScope, RunInput, RunOutput } from '../runForm';
 import { UnregisteredAssetSheet } from './UnregisteredAssetSheet';
 

@@ -1,11 +1,14 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {
+  formatHours,
+  formatLevel,
+} from '../../../components/fuel/formatFigures';
+import { Reconciliation } from '../../../components/fuel/Reconciliation';
 import { Card, Grid, LabeledValue, Notice } from '../../../components/ui';
 import { useRelatedRecords } from '../../../hooks/useRecords';
 import { useRecordSyncState } from '../../../hooks/useSyncStatus';
 import type { TaskSubmission } from '../../../types/tasks';
 import { compareTimestamps } from '../../../utils/arrays';
-import { Reconciliation } from '../../fuel/components/Reconciliation';
-import { formatHours, formatLevel } from '../../fuel/formatFigures';
 
 /** Only the first submission that the server received is reconciled. Others show their readings. */
 export function AuditFuel({ submission }: { submission: TaskSubmission }) {

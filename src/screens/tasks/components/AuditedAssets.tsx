@@ -2,6 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import CopyIcon from 'lucide-react-native/icons/copy';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {
+  AUDIT_RESULTS,
+  formatDuplicateWarning,
+} from '../../../components/tasks/auditResults';
+import {
   InlineStatus,
   ListRow,
   Notice,
@@ -13,7 +17,6 @@ import { useRecord } from '../../../hooks/useRecords';
 import { formatTicketNumber } from '../../../rules/tickets';
 import type { AuditedAsset, SubmittedAudit } from '../../../types/tasks';
 import { formatNameplate } from '../../../utils/formatAsset';
-import { AUDIT_RESULTS, formatDuplicateWarning } from '../auditResults';
 
 const RESULT_RANKS = { missing: 0, faulty: 1, verified: 2 };
 

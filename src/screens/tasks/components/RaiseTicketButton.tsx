@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ticket from 'lucide-react-native/icons/ticket';
+import { describeFailedItem } from '../../../components/tasks/answerText';
 import { Button, Row } from '../../../components/ui';
 import { useRelatedRecords } from '../../../hooks/useRecords';
 import { useTaskName } from '../../../hooks/useTaskName';
@@ -9,7 +10,6 @@ import type {
   ChecklistItem,
   ScheduledTask,
 } from '../../../types/tasks';
-import { describeFailedItem } from '../answerText';
 
 interface RaiseTicketButtonProps {
   task: ScheduledTask;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { HistoryFooter } from '../../../components/HistoryFooter';
+import { TaskRow } from '../../../components/tasks/TaskRow';
 import { EmptyState, RowGroup, SectionHeader } from '../../../components/ui';
 import { useSiteToday } from '../../../hooks/useNow';
 import { useRecord, useRelatedRecords } from '../../../hooks/useRecords';
@@ -11,7 +12,6 @@ import { formatRepeatDays } from '../../../utils/formatTask';
 import { formatShortName } from '../../../utils/formatText';
 import { formatDay } from '../../../utils/formatTime';
 import { useArchivedTasks } from '../useArchivedTasks';
-import { TaskRow } from './TaskRow';
 
 function SiteTaskRow({
   task,

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { RecordSyncStatus } from '../../../components/sync/RecordSyncStatus';
+import { TaskIcon, TaskStatePill } from '../../../components/tasks/TaskBadges';
 import { Card, Column, Divider, Row, Text } from '../../../components/ui';
 import { useRecord } from '../../../hooks/useRecords';
 import { useTaskName } from '../../../hooks/useTaskName';
 import type { ScheduledTask } from '../../../types/tasks';
 import { formatSiteLabel } from '../../../utils/formatSite';
 import { FailedCheckStatus } from './FailedCheckStatus';
-import { TaskIcon, TaskStatePill } from './TaskBadges';
 import { TaskPlanGrid } from './TaskPlanGrid';
 
 export const TaskCard = memo(function TaskCardContent({

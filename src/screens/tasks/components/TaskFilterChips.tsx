@@ -1,8 +1,8 @@
+import { SiteFilterChip } from '../../../components/sites/SiteFilterChip';
 import { ChipRow, FilterChip } from '../../../components/ui';
 import { useAssigneeOptions } from '../../../hooks/useAssigneeOptions';
 import type { ListFilter } from '../../../hooks/useListFilter';
 import { useIsSupervisor } from '../../../hooks/useSession';
-import { useSiteOptions } from '../../../hooks/useSiteOptions';
 import type { ScheduledTask } from '../../../types/tasks';
 import { UNASSIGNED_FILTER, type TaskFilters } from '../filters';
 import { TASK_TYPE_OPTIONS } from '../scheduleForm';
@@ -14,7 +14,6 @@ interface TaskFilterChipsProps {
 
 export function TaskFilterChips({ filters, onChange }: TaskFilterChipsProps) {
   const isSupervisor = useIsSupervisor();
-  const siteOptions = useSiteOptions();
   const assigneeOptions = useAssigneeOptions(null);
   return (
     <ChipRow>
@@ -24,9 +23,7 @@ export function TaskFilterChips({ filters, onChange }: TaskFilterChipsProps) {
         value={filters.type}
         onChange={type => onChange('type', type)}
       />
-      <FilterChip
-        label="Site"
-        options={siteOptions}
+      <SiteFilterChip
         value={filters.siteId}
         onChange={siteId => onChange('siteId', siteId)}
       />

@@ -1,9 +1,9 @@
+import { AssigneeValue } from '../../../components/AssigneeValue';
 import { Grid, LabeledValue } from '../../../components/ui';
 import { useSiteToday } from '../../../hooks/useNow';
 import type { ScheduledTask } from '../../../types/tasks';
 import { formatRepeatDays } from '../../../utils/formatTask';
 import { formatDay } from '../../../utils/formatTime';
-import { AssigneeValue } from '../../tickets/components/AssigneeValue';
 
 export function TaskPlanGrid({ task }: { task: ScheduledTask }) {
   const today = useSiteToday(task.siteId);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { TaskStatePill } from '../../../components/tasks/TaskBadges';
 import { Card, Divider, ListRow, Row, Text } from '../../../components/ui';
 import { useSiteToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
@@ -6,7 +7,6 @@ import { useTaskName } from '../../../hooks/useTaskName';
 import type { ScheduledTask } from '../../../types/tasks';
 import { formatSiteLabel } from '../../../utils/formatSite';
 import { formatDay } from '../../../utils/formatTime';
-import { TaskStatePill } from './TaskBadges';
 import { TaskPlanGrid } from './TaskPlanGrid';
 
 export function TaskSummaryCard({ task }: { task: ScheduledTask }) {

@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { CATEGORY_OPTIONS } from '../../../components/assets/assetDisplay';
+import { AssetTypeField } from '../../../components/assets/AssetTypeField';
 import { FormChoice, FormText } from '../../../components/form/FormFields';
+import { formatDuplicateWarning } from '../../../components/tasks/auditResults';
 import { Button, Sheet, useToast } from '../../../components/ui';
 import { useSerialMatches } from '../../../hooks/useSerialMatches';
 import { useSubmitMutation } from '../../../hooks/useSubmitMutation';
 import { createId } from '../../../utils/ids';
-import { CATEGORY_OPTIONS } from '../../assets/assetDisplay';
-import { AssetTypeField } from '../../assets/components/AssetTypeField';
-import { formatDuplicateWarning } from '../auditResults';
 import {
   EMPTY_UNREGISTERED_ASSET,
   unregisteredAssetSchema,

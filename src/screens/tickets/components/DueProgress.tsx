@@ -1,10 +1,10 @@
+import { formatTimeLeft } from '../../../components/tickets/ticketTiming';
 import { Column, ProgressBar, Row, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { isTicketOverdue } from '../../../rules/tickets';
 import type { Tone } from '../../../theme';
 import type { Ticket } from '../../../types/records';
 import { formatDateTime, formatDuration } from '../../../utils/formatTime';
-import { formatTimeLeft } from '../ticketTiming';
 
 const WARNING_FRACTION = 0.5;
 

@@ -1,4 +1,6 @@
 import TicketIcon from 'lucide-react-native/icons/ticket';
+import { TicketHistory } from '../../../components/tickets/TicketHistory';
+import { TicketRow } from '../../../components/tickets/TicketRow';
 import { EmptyState, RowGroup } from '../../../components/ui';
 import { useRelatedRecords } from '../../../hooks/useRecords';
 import {
@@ -7,8 +9,6 @@ import {
   isTicketOpen,
 } from '../../../rules/tickets';
 import type { Site } from '../../../types/records';
-import { TicketHistory } from './TicketHistory';
-import { TicketRow } from './TicketRow';
 
 export function SiteTicketsTab({ site }: { site: Site }) {
   const openTickets = useRelatedRecords('ticket', 'siteId', site.id)

@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { AssigneeValue } from '../../../components/AssigneeValue';
 import { SeverityPill } from '../../../components/SeverityPill';
 import { RecordSyncStatus } from '../../../components/sync/RecordSyncStatus';
+import {
+  AlarmClearedBadge,
+  TicketStatusBadge,
+} from '../../../components/tickets/TicketBadges';
+import { getTicketTiming } from '../../../components/tickets/ticketTiming';
 import {
   Card,
   Divider,
@@ -19,9 +25,6 @@ import { formatTicketNumber } from '../../../rules/tickets';
 import { sizes, spacing } from '../../../theme';
 import type { Ticket } from '../../../types/records';
 import { formatSiteCode } from '../../../utils/formatSite';
-import { getTicketTiming } from '../ticketTiming';
-import { AssigneeValue } from './AssigneeValue';
-import { AlarmClearedBadge, TicketStatusBadge } from './TicketBadges';
 
 interface TicketCardProps {
   ticket: Ticket;

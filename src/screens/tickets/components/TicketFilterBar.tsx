@@ -1,4 +1,5 @@
 import { SEVERITY_OPTIONS } from '../../../components/SeverityPill';
+import { SiteFilterChip } from '../../../components/sites/SiteFilterChip';
 import {
   ChipRow,
   FilterChip,
@@ -6,7 +7,6 @@ import {
   SegmentedChips,
   ToggleChip,
 } from '../../../components/ui';
-import { useSiteOptions } from '../../../hooks/useSiteOptions';
 import { TICKET_STATUS_LABELS } from '../../../rules/tickets';
 import type { TicketStatus } from '../../../types/records';
 import type { TicketList } from '../useTicketList';
@@ -21,7 +21,6 @@ const CLOSED_STATUSES: TicketStatus[] = ['closed', 'cancelled'];
 
 export function TicketFilterBar({ list }: { list: TicketList }) {
   const { view, views, filters, setFilter } = list;
-  const siteOptions = useSiteOptions();
   const statuses = view === 'closed' ? CLOSED_STATUSES : OPEN_STATUSES;
   return (
     <>
@@ -57,9 +56,7 @@ export function TicketFilterBar({ list }: { list: TicketList }) {
           values={filters.severities}
           onChange={values => setFilter('severities', values)}
         />
-        <FilterChip
-          label="Site"
-          options={siteOptions}
+        <SiteFilterChip
           value={filters.siteId}
           onChange={value => setFilter('siteId', value)}
         />

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet } from 'react-native';
+import { AssigneeValue } from '../../../components/AssigneeValue';
 import { SeverityPill } from '../../../components/SeverityPill';
+import {
+  AlarmClearedBadge,
+  TicketStatusBadge,
+} from '../../../components/tickets/TicketBadges';
 import {
   Button,
   Card,
@@ -20,9 +25,7 @@ import { sizes, spacing } from '../../../theme';
 import type { Ticket } from '../../../types/records';
 import { formatAssetLabel } from '../../../utils/formatAsset';
 import { formatSiteLabel } from '../../../utils/formatSite';
-import { AssigneeValue } from './AssigneeValue';
 import { DueProgress } from './DueProgress';
-import { AlarmClearedBadge, TicketStatusBadge } from './TicketBadges';
 
 interface LinkedValueProps {
   label: string;

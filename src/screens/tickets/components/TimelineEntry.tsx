@@ -27,9 +27,13 @@ import { useRecordSyncState } from '../../../hooks/useSyncStatus';
 import { getDistanceM, MAX_SITE_DISTANCE_M } from '../../../rules/distance';
 import type { Tone } from '../../../theme';
 import type { Photo, Ticket, TicketUpdate } from '../../../types/records';
-import { formatDistance, getFirstName } from '../../../utils/formatText';
+import {
+  formatDistance,
+  getFirstName,
+  UNKNOWN_USER_NAME,
+} from '../../../utils/formatText';
 import { formatDateTime } from '../../../utils/formatTime';
-import { formatUpdateTitle, UNKNOWN_USER_NAME } from '../timeline';
+import { formatUpdateTitle } from '../timeline';
 
 const APPEARANCES: Record<
   TicketUpdate['kind'],

@@ -1,6 +1,6 @@
+import { AssignTaskSheet } from '../../../components/tasks/AssignTaskSheet';
+import { AssignTicketSheet } from '../../../components/tickets/AssignTicketSheet';
 import type { Job } from '../../../rules/workload';
-import { AssignTaskSheet } from '../../tasks/components/AssignTaskSheet';
-import { AssignTicketSheet } from '../../tickets/components/AssignTicketSheet';
 
 interface AssignJobSheetProps {
   /** Null hides the sheet. */

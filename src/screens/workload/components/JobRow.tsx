@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { RecordSyncStatus } from '../../../components/sync/RecordSyncStatus';
+import { TaskIcon } from '../../../components/tasks/TaskBadges';
+import { TicketRow } from '../../../components/tickets/TicketRow';
 import { Button, ListRow, Text } from '../../../components/ui';
 import { useSiteToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
@@ -10,8 +12,6 @@ import type { ScheduledTask } from '../../../types/tasks';
 import { formatSiteCode } from '../../../utils/formatSite';
 import { formatDayCount } from '../../../utils/formatText';
 import { formatDay } from '../../../utils/formatTime';
-import { TaskIcon } from '../../tasks/components/TaskBadges';
-import { TicketRow } from '../../tickets/components/TicketRow';
 
 interface AssignButtonProps {
   jobTitle: string;

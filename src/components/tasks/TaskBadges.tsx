@@ -1,13 +1,13 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { IconTile, Pill } from '../../../components/ui';
-import { useSiteToday } from '../../../hooks/useNow';
-import { countDaysBetween } from '../../../rules/calendar';
-import { getTaskState } from '../../../rules/tasks';
-import type { Tone } from '../../../theme';
-import type { ScheduledTask } from '../../../types/tasks';
-import { formatCount } from '../../../utils/formatText';
-import { formatDay } from '../../../utils/formatTime';
+import { useSiteToday } from '../../hooks/useNow';
+import { countDaysBetween } from '../../rules/calendar';
+import { getTaskState } from '../../rules/tasks';
+import type { Tone } from '../../theme';
+import type { ScheduledTask } from '../../types/tasks';
+import { formatCount } from '../../utils/formatText';
+import { formatDay } from '../../utils/formatTime';
+import { IconTile, Pill } from '../ui';
 
 interface TaskBadgeProps {
   task: ScheduledTask;

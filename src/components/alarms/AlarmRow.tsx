@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
-import { SEVERITY_ICONS } from '../../../components/SeverityPill';
-import { RecordSyncStatus } from '../../../components/sync/RecordSyncStatus';
-import {
-  IconButton,
-  IconTile,
-  InlineStatus,
-  ListRow,
-} from '../../../components/ui';
-import { useNow } from '../../../hooks/useNow';
-import { useRecord } from '../../../hooks/useRecords';
-import { getAlarmKey, isAlarmOpen } from '../../../rules/alarms';
-import { SEVERITY_LABELS } from '../../../rules/severity';
-import type { Alarm } from '../../../types/records';
-import { formatShortName } from '../../../utils/formatText';
-import { formatAlarmTiming, getAlarmTitle } from '../alarmText';
-import { useAlarmActions } from '../useAlarmActions';
+import { useNow } from '../../hooks/useNow';
+import { useRecord } from '../../hooks/useRecords';
+import { getAlarmKey, isAlarmOpen } from '../../rules/alarms';
+import { SEVERITY_LABELS } from '../../rules/severity';
+import type { Alarm } from '../../types/records';
+import { formatShortName } from '../../utils/formatText';
+import { SEVERITY_ICONS } from '../SeverityPill';
+import { RecordSyncStatus } from '../sync/RecordSyncStatus';
+import { IconButton, IconTile, InlineStatus, ListRow } from '../ui';
+import { formatAlarmTiming, getAlarmTitle } from './alarmText';
+import { useAlarmActions } from './useAlarmActions';
 
 function AcknowledgeButton({ alarm }: { alarm: Alarm }) {
   const { acknowledgeAlarm } = useAlarmActions(alarm.id);

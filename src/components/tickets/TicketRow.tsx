@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { SEVERITY_ICONS } from '../../../components/SeverityPill';
-import { RecordSyncStatus } from '../../../components/sync/RecordSyncStatus';
-import { IconTile, ListRow, Text } from '../../../components/ui';
-import { useNow } from '../../../hooks/useNow';
-import { useRecord } from '../../../hooks/useRecords';
-import { SEVERITY_LABELS } from '../../../rules/severity';
-import type { Ticket } from '../../../types/records';
-import { formatSiteCode } from '../../../utils/formatSite';
-import { getTicketTiming } from '../ticketTiming';
+import { useNow } from '../../hooks/useNow';
+import { useRecord } from '../../hooks/useRecords';
+import { SEVERITY_LABELS } from '../../rules/severity';
+import type { Ticket } from '../../types/records';
+import { formatSiteCode } from '../../utils/formatSite';
+import { SEVERITY_ICONS } from '../SeverityPill';
+import { RecordSyncStatus } from '../sync/RecordSyncStatus';
+import { IconTile, ListRow, Text } from '../ui';
 import { TicketStatusBadge } from './TicketBadges';
+import { getTicketTiming } from './ticketTiming';
 
 interface TicketRowProps {
   ticket: Ticket;

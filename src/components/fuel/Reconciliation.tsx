@@ -1,6 +1,10 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Scale from 'lucide-react-native/icons/scale';
 import { StyleSheet } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectTable } from '../../redux/replica/selectors';
+import type { FuelAudit } from '../../types/fuel';
+import { formatLitres, UNKNOWN_USER_NAME } from '../../utils/formatText';
 import {
   Card,
   Column,
@@ -10,19 +14,14 @@ import {
   Notice,
   Row,
   Text,
-} from '../../../components/ui';
-import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectTable } from '../../../redux/replica/selectors';
-import type { FuelAudit } from '../../../types/fuel';
-import { formatLitres } from '../../../utils/formatText';
-import { formatHours } from '../formatFigures';
+} from '../ui';
+import { formatHours } from './formatFigures';
 import {
   buildLedgerLines,
   describeAuditLevel,
   describeAuditOutcome,
   type LedgerLine,
-} from '../ledgerLines';
-import { UNKNOWN_USER_NAME } from '../useAuthorName';
+} from './ledgerLines';
 
 const OPERATORS: Record<LedgerLine['kind'], string> = {
   opening: '',

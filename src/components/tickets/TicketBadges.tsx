@@ -1,8 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { Pill, Row } from '../../../components/ui';
-import { isTicketOpen, TICKET_STATUS_LABELS } from '../../../rules/tickets';
-import type { Tone } from '../../../theme';
-import type { Ticket, TicketStatus } from '../../../types/records';
+import { isTicketOpen, TICKET_STATUS_LABELS } from '../../rules/tickets';
+import type { Tone } from '../../theme';
+import type { Ticket, TicketStatus } from '../../types/records';
+import { Pill, Row } from '../ui';
 
 export const TICKET_STATUS_TONES: Record<TicketStatus, Tone> = {
   open: 'neutral',

@@ -1,14 +1,11 @@
 import { useState } from 'react';
-import type { ActionResult } from '../../hooks/useAsyncAction';
-import {
-  useHistoryPages,
-  type HistoryPaging,
-} from '../../hooks/useHistoryPages';
-import { useRelatedRecords } from '../../hooks/useRecords';
-import { useRuntime } from '../../hooks/useRuntime';
-import { isAlarmOpen } from '../../rules/alarms';
-import type { Alarm } from '../../types/records';
-import { compareTimestamps } from '../../utils/arrays';
+import { isAlarmOpen } from '../rules/alarms';
+import type { Alarm } from '../types/records';
+import { compareTimestamps } from '../utils/arrays';
+import type { ActionResult } from './useAsyncAction';
+import { useHistoryPages, type HistoryPaging } from './useHistoryPages';
+import { useRelatedRecords } from './useRecords';
+import { useRuntime } from './useRuntime';
 
 export type AlarmHistoryScope = { siteId: string } | { assetId: string };
 

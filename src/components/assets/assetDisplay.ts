@@ -1,9 +1,9 @@
 import Blocks from 'lucide-react-native/icons/blocks';
 import Cpu from 'lucide-react-native/icons/cpu';
-import type { IconComponent, Option } from '../../components/ui';
 import { ASSET_CATEGORY_LABELS, ASSET_STATUS_LABELS } from '../../rules/assets';
 import type { Tone } from '../../theme';
 import type { AssetCategory, AssetStatus } from '../../types/assets';
+import type { IconComponent, Option } from '../ui';
 
 export const CATEGORY_ICONS: Record<AssetCategory, IconComponent> = {
   active: Cpu,

@@ -1,5 +1,5 @@
-import { useConfirm, useToast } from '../../components/ui';
 import { useSubmitMutation } from '../../hooks/useSubmitMutation';
+import { useConfirm, useToast } from '../ui';
 
 interface AlarmActions {
   acknowledgeAlarm(): Promise<void>;

@@ -1,6 +1,9 @@
-import { HistoryFooter } from '../../../components/HistoryFooter';
-import { RowGroup, SectionHeader } from '../../../components/ui';
-import { useAlarmHistory, type AlarmHistoryScope } from '../useAlarmHistory';
+import {
+  useAlarmHistory,
+  type AlarmHistoryScope,
+} from '../../hooks/useAlarmHistory';
+import { HistoryFooter } from '../HistoryFooter';
+import { RowGroup, SectionHeader } from '../ui';
 import { AlarmRow } from './AlarmRow';
 
 export function AlarmHistory(scope: AlarmHistoryScope) {

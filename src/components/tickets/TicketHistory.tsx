@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { HistoryFooter } from '../../../components/HistoryFooter';
-import { RowGroup, SectionHeader } from '../../../components/ui';
-import { useRelatedRecords } from '../../../hooks/useRecords';
+import { useRelatedRecords } from '../../hooks/useRecords';
+import {
+  useTicketHistory,
+  type HistoryScope,
+} from '../../hooks/useTicketHistory';
 import {
   compareTickets,
   formatTicketNumber,
   isTicketOpen,
-} from '../../../rules/tickets';
-import { useTicketHistory, type HistoryScope } from '../useTicketHistory';
+} from '../../rules/tickets';
+import { HistoryFooter } from '../HistoryFooter';
+import { RowGroup, SectionHeader } from '../ui';
 import { TicketRow } from './TicketRow';
 
 /** The closed and cancelled tickets of a site or an asset. Older ones are loaded from the server. */

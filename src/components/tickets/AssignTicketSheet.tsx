@@ -1,8 +1,8 @@
-import { OptionSheet, useToast } from '../../../components/ui';
-import { useAssigneeOptions } from '../../../hooks/useAssigneeOptions';
-import { useRecord } from '../../../hooks/useRecords';
-import { useSubmitMutation } from '../../../hooks/useSubmitMutation';
-import type { Ticket } from '../../../types/records';
+import { useAssigneeOptions } from '../../hooks/useAssigneeOptions';
+import { useRecord } from '../../hooks/useRecords';
+import { useSubmitMutation } from '../../hooks/useSubmitMutation';
+import type { Ticket } from '../../types/records';
+import { OptionSheet, useToast } from '../ui';
 
 interface AssignTicketSheetProps {
   /** Null hides the sheet. */

@@ -1,11 +1,11 @@
-import { OptionSheet, useToast } from '../../../components/ui';
-import { useAssigneeOptions } from '../../../hooks/useAssigneeOptions';
-import { useSiteToday } from '../../../hooks/useNow';
-import { useRecord } from '../../../hooks/useRecords';
-import { useSubmitMutation } from '../../../hooks/useSubmitMutation';
-import { getTaskState } from '../../../rules/tasks';
-import type { ScheduledTask } from '../../../types/tasks';
-import { formatSiteCode } from '../../../utils/formatSite';
+import { useAssigneeOptions } from '../../hooks/useAssigneeOptions';
+import { useSiteToday } from '../../hooks/useNow';
+import { useRecord } from '../../hooks/useRecords';
+import { useSubmitMutation } from '../../hooks/useSubmitMutation';
+import { getTaskState } from '../../rules/tasks';
+import type { ScheduledTask } from '../../types/tasks';
+import { formatSiteCode } from '../../utils/formatSite';
+import { OptionSheet, useToast } from '../ui';
 
 interface AssignTaskSheetProps {
   /** Null hides the sheet. */

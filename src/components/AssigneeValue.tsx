@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Avatar, LabeledValue, Row, Text } from '../../../components/ui';
-import { useRecord } from '../../../hooks/useRecords';
-import { formatShortName } from '../../../utils/formatText';
-import { UNKNOWN_USER_NAME } from '../timeline';
+import { useRecord } from '../hooks/useRecords';
+import { formatShortName, UNKNOWN_USER_NAME } from '../utils/formatText';
+import { Avatar, LabeledValue, Row, Text } from './ui';
 
 interface AssigneeValueProps {
   assigneeId: string | null;

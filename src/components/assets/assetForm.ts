@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import {
   choiceField,
-  nameField,
-  optionalNameField,
+  createNameField,
+  createOptionalNameField,
 } from '../../rules/formFields';
 
 export const assetSchema = z.object({
   siteId: choiceField('Choose a site'),
   category: z.enum(['active', 'passive']),
-  type: nameField('Say what it is, or pick a suggestion'),
-  make: optionalNameField(),
-  serial: optionalNameField(),
+  type: createNameField('Say what it is, or pick a suggestion'),
+  make: createOptionalNameField(),
+  serial: createOptionalNameField(),
   installedOn: z.string().nullable(),
   status: z.enum(['in_service', 'faulty', 'removed']),
 });

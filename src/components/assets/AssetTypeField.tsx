@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { FormText } from '../../../components/form/FormFields';
-import { Column, Pill, Row, Touchable } from '../../../components/ui';
-import { suggestAssetTypes, type CommonAssetType } from '../../../rules/assets';
-import { sizes, spacing } from '../../../theme';
-import type { AssetInput } from '../assetForm';
+import { suggestAssetTypes, type CommonAssetType } from '../../rules/assets';
+import { sizes, spacing } from '../../theme';
+import { FormText } from '../form/FormFields';
+import { Column, Pill, Row, Touchable } from '../ui';
+import type { AssetInput } from './assetForm';
 
 /** Free text, with the common types as suggestions. */
 export function AssetTypeField() {

@@ -1,10 +1,7 @@
-import {
-  useHistoryPages,
-  type HistoryPages,
-} from '../../hooks/useHistoryPages';
-import { useRuntime } from '../../hooks/useRuntime';
-import type { Ticket } from '../../types/records';
-import type { ArchivedTicket } from '../../types/routes/tickets';
+import type { Ticket } from '../types/records';
+import type { ArchivedTicket } from '../types/routes/tickets';
+import { useHistoryPages, type HistoryPages } from './useHistoryPages';
+import { useRuntime } from './useRuntime';
 
 export type HistoryScope = { siteId: string } | { assetId: string };
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { RecordSyncStatus } from '../../../components/sync/RecordSyncStatus';
-import { ListRow } from '../../../components/ui';
-import { useRecord } from '../../../hooks/useRecords';
-import { useTaskName } from '../../../hooks/useTaskName';
-import type { ScheduledTask } from '../../../types/tasks';
-import { formatSiteLabel } from '../../../utils/formatSite';
+import { useRecord } from '../../hooks/useRecords';
+import { useTaskName } from '../../hooks/useTaskName';
+import type { ScheduledTask } from '../../types/tasks';
+import { formatSiteLabel } from '../../utils/formatSite';
+import { RecordSyncStatus } from '../sync/RecordSyncStatus';
+import { ListRow } from '../ui';
 import { TaskIcon, TaskStatePill } from './TaskBadges';
 
 interface TaskRowProps {
