@@ -21,13 +21,14 @@ def adopt_predicted_task(context: UserWriteContext, task_id: UUID) -> None:
     """
     session, actor_id = context.session, context.actor.id
     prediction = session.exec(
-        select(ScheduledTask, TaskSubmission.predicted_successor_due_on)
+        select(ScheduledTask, col(TaskSubmission.predicted_successor_due_on))
         .join(TaskSubmission, col(TaskSubmission.task_id) == ScheduledTask.id)
         .where(TaskSubmission.predicted_successor_id == task_id, TaskSubmission.user_id == actor_id)
     ).first()
     if prediction is None:
         return
     predecessor, due_on = prediction
+    assert due_on is not None  # Stored together with predicted_successor_id.
     site_id = predecessor.site_id
     if predecessor.successor_id == task_id or not has_recent_site_access(
         session, actor_id, site_id, context.now
