@@ -28,11 +28,10 @@ def adopt_predicted_task(context: UserWriteContext, task_id: UUID) -> None:
     if prediction is None:
         return
     predecessor, due_on = prediction
-    assert due_on is not None  # Stored together with predicted_successor_id.
     site_id = predecessor.site_id
-    if predecessor.successor_id == task_id or not has_recent_site_access(
-        session, actor_id, site_id, context.now
-    ):
+    if due_on is None or predecessor.successor_id == task_id:
+        return
+    if not has_recent_site_access(session, actor_id, site_id, context.now):
         return
     lock_sites(session, [site_id])
     task = session.get(ScheduledTask, task_id, populate_existing=True)
