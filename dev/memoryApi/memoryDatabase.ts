@@ -58,7 +58,7 @@ export class MemoryDatabase {
     this.commit(applyChanges(this.tables, [{ entity, id, record: null }]));
   }
 
-  /** Invalidates every cursor, and forgets removals, as a database restore does. */
+  /** Invalidates every cursor, and discards removals, as a database restore does. */
   rotateEpoch(): void {
     this.epoch += 1;
     this.log.forEach((change, key) => {

@@ -75,7 +75,7 @@ function buildAssetMutation(
   seededAt: number,
 ): object {
   const id = getAssetId(site.code, type);
-  // The tower is the oldest thing at a site.
+  // The tower is the oldest asset at a site.
   const ageDays =
     type === 'Tower'
       ? getRandomNumber(id, 2_000, 4_500)

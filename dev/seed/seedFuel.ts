@@ -30,7 +30,7 @@ interface FillFault {
   decision?: { type: 'approve' } | { type: 'reject'; reason: string };
 }
 
-/** What is wrong with the latest fill of a site. Every other fill is honest. */
+/** What is wrong with the latest fill of a site. Every other fill is accurate. */
 const FILL_FAULTS: Record<string, FillFault> = {
   'TWR-0203': { undeliveredL: 100 },
   'TWR-0351': { isRecordedRemotely: true },

@@ -7,7 +7,7 @@ const NO_TASKS = { overdue: [], today: [], upcoming: [] };
 const siteId = 'site';
 const task = buildTask({ siteId, templateId: 'template' });
 
-it('puts a critical ticket before a major one that is due sooner', () => {
+test('puts a critical ticket before a major one that is due sooner', () => {
   const major = buildTicket({ siteId, severity: 'major', dueAt: NOW_ISO });
   const critical = buildTicket({ siteId, severity: 'critical' });
 
@@ -16,7 +16,7 @@ it('puts a critical ticket before a major one that is due sooner', () => {
   );
 });
 
-it('puts a task that is due before a minor ticket', () => {
+test('puts a task that is due before a minor ticket', () => {
   const minor = buildTicket({ siteId, severity: 'minor' });
 
   expect(
@@ -24,7 +24,7 @@ it('puts a task that is due before a minor ticket', () => {
   ).toBe(task);
 });
 
-it('puts an overdue minor ticket before a task that is due', () => {
+test('puts an overdue minor ticket before a task that is due', () => {
   const minor = buildTicket({
     siteId,
     severity: 'minor',
@@ -36,13 +36,13 @@ it('puts an overdue minor ticket before a task that is due', () => {
   ).toBe(minor);
 });
 
-it('offers an upcoming task when nothing else remains', () => {
+test('offers an upcoming task when nothing else remains', () => {
   expect(
     buildAgenda([], { ...NO_TASKS, upcoming: [task] }, NOW_MS).upNext?.record,
   ).toBe(task);
 });
 
-it('leaves out resolved tickets', () => {
+test('leaves out resolved tickets', () => {
   const resolved = buildTicket({ siteId, status: 'resolved' });
 
   expect(buildAgenda([resolved], NO_TASKS, NOW_MS)).toEqual({

@@ -33,7 +33,7 @@ function removeEditDrafts(state: RootState, mutationId: string): WorkChanges {
   return { drafts: markRemoved(drafts) };
 }
 
-/** A correction keeps the id that others name, and the time and place of the original work. */
+/** A correction keeps the id that other entries reference, and the time and location of the original work. */
 function correctMutation(original: Mutation, input: MutationInput): Mutation {
   return {
     ...original,

@@ -46,7 +46,7 @@ function sortResults(
       outcome.acknowledgedIds.push(entry.id);
       continue;
     }
-    // An entry refused for want of a record whose `create` was refused waits with that `create`.
+    // An entry that depends on a refused `create` waits with that `create`.
     if (!dependsOnAny(entry, missingRecordIds)) {
       const failureReason = result.error?.message ?? DEFAULT_REFUSAL;
       outcome.refusedEntries.push({

@@ -41,7 +41,7 @@ class AssetEvent(Table, table=True):
     kind: AssetEventKind = Field(sa_type=String)
     at: datetime
     user_id: UUID | None = Field(default=None, foreign_key="user_account.id")
-    # Where the event took place; for a move, the destination.
+    # The site of the event; for a move, the destination.
     event_site_id: UUID = Field(foreign_key="site.id")
     # Codes are copied, because a reader may have no access to those sites.
     event_site_code: str

@@ -34,14 +34,14 @@ async function renderTechnicianHome() {
   return rendered;
 }
 
-it('shows an empty organisation the set-up list with its progress', async () => {
+test('shows an empty organisation the set-up list with its progress', async () => {
   await renderApp();
 
   expect(await findButton(/Add a site/)).toBeOnTheScreen();
   expect(screen.getByText('1 of 4 done')).toBeOnTheScreen();
 });
 
-it('offers "Connect monitoring" only to an administrator', async () => {
+test('offers "Connect monitoring" only to an administrator', async () => {
   await renderApp({ user: buildUser({ role: 'supervisor' }) });
 
   expect(await screen.findByText('1 of 3 done')).toBeOnTheScreen();
@@ -49,13 +49,13 @@ it('offers "Connect monitoring" only to an administrator', async () => {
 });
 
 describe('the remaining set-up steps', () => {
-  it('include "Connect monitoring" although a site has data', async () => {
+  test('include "Connect monitoring" although a site has data', async () => {
     await renderApp({ records: { site: [{ ...site, lastDataAt: NOW_ISO }] } });
 
     expect(await findButton(/Connect monitoring/)).toBeOnTheScreen();
   });
 
-  it('lose "Connect monitoring" once there is an API key', async () => {
+  test('lose "Connect monitoring" once there is an API key', async () => {
     const { app } = await renderApp({ records: { site: [site] } });
 
     app.api.put('organisation', { ...ORGANISATION, hasApiKey: true });
@@ -65,7 +65,7 @@ describe('the remaining set-up steps', () => {
     expect(screen.queryByText('Connect monitoring')).toBeNull();
   });
 
-  it('can be hidden', async () => {
+  test('can be hidden', async () => {
     const { user } = await renderApp({ records: { site: [site] } });
 
     await user.press(await findButton('Hide'));
@@ -74,13 +74,13 @@ describe('the remaining set-up steps', () => {
   });
 });
 
-it('tells a technician without sites that none is assigned', async () => {
+test('tells a technician without sites that none is assigned', async () => {
   await renderApp({ user: TECHNICIAN });
 
   expect(await screen.findByText('No sites assigned')).toBeOnTheScreen();
 });
 
-it('recovers from a failed first download with "Try again"', async () => {
+test('recovers from a failed first download with "Try again"', async () => {
   const { app, user } = await renderApp({
     user: null,
     records: { site: [site] },
@@ -97,7 +97,7 @@ it('recovers from a failed first download with "Try again"', async () => {
   expect(await screen.findByText('Open alarms')).toBeOnTheScreen();
 });
 
-it('shows the age of the counts in place of "Live" while offline', async () => {
+test('shows the age of the counts in place of "Live" while offline', async () => {
   const { app } = await renderApp({ records: { site: [site] } });
 
   await act(() => app.setOnline(false));
@@ -106,7 +106,7 @@ it('shows the age of the counts in place of "Live" while offline', async () => {
 });
 
 describe('Up next', () => {
-  it('starts the ticket and opens it', async () => {
+  test('starts the ticket and opens it', async () => {
     const { app, user } = await renderTechnicianHome();
 
     await user.press(await findButton('Start work'));
@@ -118,7 +118,7 @@ describe('Up next', () => {
     expect(app.api.getRecord('ticket', ticket.id)?.status).toBe('in_progress');
   });
 
-  it('starts the task and opens its checklist', async () => {
+  test('starts the task and opens its checklist', async () => {
     const { user } = await renderApp({
       user: TECHNICIAN,
       records: buildTaskScenario().records,
@@ -131,7 +131,7 @@ describe('Up next', () => {
     ).toBeOnTheScreen();
   });
 
-  it('blocks the start and offers the settings if location is denied', async () => {
+  test('blocks the start and offers the settings if location is denied', async () => {
     const { app, user } = await renderTechnicianHome();
     app.services.location.result = { status: 'denied' };
 
@@ -141,7 +141,7 @@ describe('Up next', () => {
     expect(app.getState().outbox.entries).toEqual([]);
   });
 
-  it('opens directions to the site', async () => {
+  test('opens directions to the site', async () => {
     const { app, user } = await renderTechnicianHome();
 
     await user.press(await findButton('Directions'));

@@ -9,7 +9,7 @@ function listLabels(user: User, sectionTitle: string) {
   return section?.entries.map(entry => entry.label);
 }
 
-it('offers a technician no planning or validation', () => {
+test('offers a technician no planning or validation', () => {
   expect(listLabels(TECHNICIAN, 'Operations')).toEqual([
     'Alarms',
     'Assets',
@@ -17,7 +17,7 @@ it('offers a technician no planning or validation', () => {
   ]);
 });
 
-it.each([
+test.each([
   ['a technician', TECHNICIAN, undefined],
   ['a supervisor', buildUser({ role: 'supervisor' }), ['Team']],
   [

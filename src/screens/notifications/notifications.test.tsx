@@ -29,7 +29,7 @@ describe('the list', () => {
     });
   }
 
-  it('groups notifications by day', async () => {
+  test('groups notifications by day', async () => {
     await renderList([
       buildNotification({ userId, createdAt: '2026-03-01T10:00:00Z' }),
       buildNotification({ userId }),
@@ -45,7 +45,7 @@ describe('the list', () => {
     ]);
   });
 
-  it('opens the record and marks the notification as read', async () => {
+  test('opens the record and marks the notification as read', async () => {
     const notification = buildNotification({ userId, targetId: ticket.id });
     const { app, user } = await renderList([notification]);
 
@@ -60,7 +60,7 @@ describe('the list', () => {
     );
   });
 
-  it('opens the site if the record is gone', async () => {
+  test('opens the site if the record is gone', async () => {
     const { user } = await renderList([
       buildNotification({ userId, siteId: site.id }),
     ]);
@@ -73,7 +73,7 @@ describe('the list', () => {
     expect(screen.getByRole('heading', { name: /TWR-0142/ })).toBeOnTheScreen();
   });
 
-  it('opens the task list for several tasks', async () => {
+  test('opens the task list for several tasks', async () => {
     const notification = buildNotification({
       userId: TECHNICIAN.id,
       kind: 'task_assigned',
@@ -92,7 +92,7 @@ describe('the list', () => {
     ).toBeOnTheScreen();
   });
 
-  it('opens the workload planner for returned work', async () => {
+  test('opens the workload planner for returned work', async () => {
     const { user } = await renderList([
       buildNotification({
         userId,
@@ -108,7 +108,7 @@ describe('the list', () => {
     ).toBeOnTheScreen();
   });
 
-  it('marks more notifications as read than one submit may hold', async () => {
+  test('marks more notifications as read than one submit may hold', async () => {
     const { app, user } = await renderList(
       Array.from({ length: 501 }, () => buildNotification({ userId })),
     );
@@ -128,7 +128,7 @@ describe('the banner', () => {
     return act(() => app.sync());
   }
 
-  it('stays hidden for a muted kind, which still counts as unread', async () => {
+  test('stays hidden for a muted kind, which still counts as unread', async () => {
     const viewer = buildUser({ mutedNotificationKinds: ['ticket_assigned'] });
     const { app } = await renderApp({ user: viewer });
 
@@ -138,7 +138,7 @@ describe('the banner', () => {
     expect(screen.queryByText('Ticket assigned to you')).toBeNull();
   });
 
-  it('shows a burst as one message, led by its critical alarm', async () => {
+  test('shows a burst as one message, led by its critical alarm', async () => {
     const { app } = await renderApp();
 
     await deliverNotifications(app, [
@@ -156,7 +156,7 @@ describe('the banner', () => {
     );
   });
 
-  it('disappears after 6 seconds', async () => {
+  test('disappears after 6 seconds', async () => {
     const { app } = await renderApp();
     await deliverNotifications(app, [buildNotification({ userId })]);
     await screen.findByText('Ticket assigned to you');

@@ -21,7 +21,7 @@ function renderViewer() {
   });
 }
 
-it("shows the next photo's position", async () => {
+test("shows the next photo's position", async () => {
   const { user } = await renderViewer();
 
   await user.press(await screen.findByRole('button', { name: 'Next photo' }));

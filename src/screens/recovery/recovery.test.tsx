@@ -42,7 +42,7 @@ describe('a render error', () => {
     return app;
   }
 
-  it('shows the recovery screen while the outbox keeps sending', async () => {
+  test('shows the recovery screen while the outbox keeps sending', async () => {
     const app = await renderErrorWithQueuedChange();
 
     await act(() => app.setOnline(true));
@@ -51,7 +51,7 @@ describe('a render error', () => {
     expect(app.api.getRecord('site', site.id)?.name).toBe('Mill Road');
   });
 
-  it('returns to Home with the outbox intact', async () => {
+  test('returns to Home with the outbox intact', async () => {
     const app = await renderErrorWithQueuedChange();
     screen.rerender(buildTree(app));
 
@@ -84,7 +84,7 @@ describe('a stored record that makes Home throw', () => {
     return app;
   }
 
-  it('is replaced by a new download, which keeps the outbox', async () => {
+  test('is replaced by a new download, which keeps the outbox', async () => {
     const app = await renderWithCorruptUser();
     app.api.failRequests('/sync', 503, 10);
     await act(() =>
@@ -100,7 +100,7 @@ describe('a stored record that makes Home throw', () => {
     expect(app.getState().outbox.entries).toHaveLength(1);
   });
 
-  it('is kept, with all other data, while the server is unreachable', async () => {
+  test('is kept, with all other data, while the server is unreachable', async () => {
     const app = await renderWithCorruptUser();
     await act(() => app.setOnline(false));
 
@@ -113,7 +113,7 @@ describe('a stored record that makes Home throw', () => {
   });
 });
 
-it('starts on Retry once unreadable storage can be read', async () => {
+test('starts on Retry once unreadable storage can be read', async () => {
   const app = await startTestApp({ records: { site: [site] } });
   app.services.storage.isUnreadable = true;
   await app.restart();
@@ -127,7 +127,7 @@ it('starts on Retry once unreadable storage can be read', async () => {
   expect(await screen.findByText('Open alarms')).toBeOnTheScreen();
 });
 
-it('shows an error and keeps the input, without claiming a save, if storage is full', async () => {
+test('shows an error and keeps the input, without claiming a save, if storage is full', async () => {
   const ticket = buildTicket({ siteId: site.id });
   const { app, user } = await renderApp({
     records: { site: [site], ticket: [ticket] },

@@ -17,7 +17,7 @@ async function listFields(input: MutationInput, records: SeedRecords = {}) {
   );
 }
 
-it('shows names in place of ids and enum values', async () => {
+test('shows names in place of ids and enum values', async () => {
   const { site, records } = buildTaskScenario();
 
   const fields = await listFields(
@@ -43,7 +43,7 @@ it('shows names in place of ids and enum values', async () => {
   ]);
 });
 
-it('shows 0 and omits null', async () => {
+test('shows 0 and omits null', async () => {
   const fields = await listFields({
     type: 'powerReading.create',
     payload: {
@@ -60,7 +60,7 @@ it('shows 0 and omits null', async () => {
   ]);
 });
 
-it('labels checklist answers with their items', async () => {
+test('labels checklist answers with their items', async () => {
   const item = buildChecklistItem({
     label: 'Battery voltage',
     kind: 'number',
@@ -84,7 +84,7 @@ it('labels checklist answers with their items', async () => {
   ]);
 });
 
-it('keeps answers readable after their task is gone', async () => {
+test('keeps answers readable after their task is gone', async () => {
   const fields = await listFields({
     type: 'scheduledTask.submit',
     payload: { id: 'deleted', answers: { item: { value: false } } },

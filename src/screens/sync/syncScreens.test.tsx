@@ -35,7 +35,7 @@ async function renderRefusedComment() {
   return { app, user };
 }
 
-it('shows the reason and the text of a refused change', async () => {
+test('shows the reason and the text of a refused change', async () => {
   const { user } = await renderRefusedComment();
 
   await user.press(await findButton(/Update ticket/));
@@ -44,7 +44,7 @@ it('shows the reason and the text of a refused change', async () => {
   expect(screen.getByText('This ticket is closed')).toBeOnTheScreen();
 });
 
-it('queues a refused change again on Retry', async () => {
+test('queues a refused change again on Retry', async () => {
   const { app, user } = await renderRefusedComment();
   await act(() => app.setOnline(false));
 
@@ -55,7 +55,7 @@ it('queues a refused change again on Retry', async () => {
   ).toBeOnTheScreen();
 });
 
-it('keeps a refused change if Discard is not confirmed', async () => {
+test('keeps a refused change if Discard is not confirmed', async () => {
   const { user } = await renderRefusedComment();
   await user.press(await findButton('Discard'));
 
@@ -64,7 +64,7 @@ it('keeps a refused change if Discard is not confirmed', async () => {
   expect(await screen.findByText('This ticket is closed')).toBeOnTheScreen();
 });
 
-it('mounts only a window of 2,000 waiting changes', async () => {
+test('mounts only a window of 2,000 waiting changes', async () => {
   const { app } = await renderApp({ records, route: { name: 'SyncQueue' } });
   await act(() => app.setOnline(false));
 
@@ -78,7 +78,7 @@ it('mounts only a window of 2,000 waiting changes', async () => {
   expect(screen.getAllByText(/^Update ticket/).length).toBeLessThan(50);
 });
 
-it('discards a draft after confirmation', async () => {
+test('discards a draft after confirmation', async () => {
   const { app, user } = await renderApp({ route: { name: 'Drafts' } });
   const content = {
     formKey: 'site-create',

@@ -30,7 +30,7 @@ function findButton(name: string) {
   return screen.findByRole('button', { name });
 }
 
-it('shows who made an update and how far from the site', async () => {
+test('shows who made an update and how far from the site', async () => {
   const ticket = buildTicket({ siteId });
   const update = buildTicketUpdate({
     siteId,
@@ -46,7 +46,7 @@ it('shows who made an update and how far from the site', async () => {
   expect(screen.getByText('Recorded away from the site')).toBeOnTheScreen();
 });
 
-it('marks a start made offline as waiting to sync', async () => {
+test('marks a start made offline as waiting to sync', async () => {
   const { app, user } = await renderTicket(
     buildTicket({ siteId, assigneeId: TECHNICIAN.id }),
     TECHNICIAN,
@@ -58,7 +58,7 @@ it('marks a start made offline as waiting to sync', async () => {
   expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
 });
 
-it('asks for a photo before resolving a critical ticket without one', async () => {
+test('asks for a photo before resolving a critical ticket without one', async () => {
   const ticket = buildTicket({
     siteId,
     severity: 'critical',
@@ -80,7 +80,7 @@ it('asks for a photo before resolving a critical ticket without one', async () =
   expect(app.api.mutations).toEqual([]);
 });
 
-it('refuses an update with neither text nor photo', async () => {
+test('refuses an update with neither text nor photo', async () => {
   const { user } = await renderTicket(buildTicket({ siteId }));
   await user.press(await findButton('Add update'));
 
@@ -91,7 +91,7 @@ it('refuses an update with neither text nor photo', async () => {
   ).toBeOnTheScreen();
 });
 
-it('reopens a resolved ticket without a position', async () => {
+test('reopens a resolved ticket without a position', async () => {
   const { app, user } = await renderTicket(
     buildTicket({ siteId, status: 'resolved', assigneeId: TECHNICIAN.id }),
   );
@@ -103,7 +103,7 @@ it('reopens a resolved ticket without a position', async () => {
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
 });
 
-it('cancels a ticket with a reason', async () => {
+test('cancels a ticket with a reason', async () => {
   const { user } = await renderTicket(buildTicket({ siteId }));
   await user.press(await findButton('More actions'));
   await user.press(await findButton('Cancel ticket'));
@@ -115,7 +115,7 @@ it('cancels a ticket with a reason', async () => {
   expect(await screen.findByText('Raised twice')).toBeOnTheScreen();
 });
 
-it("deletes a supervisor's own untouched ticket", async () => {
+test("deletes a supervisor's own untouched ticket", async () => {
   const { app, user } = await renderTicket(buildTicket({ siteId }));
   await user.press(await findButton('More actions'));
   await user.press(await findButton('Delete ticket'));
@@ -125,7 +125,7 @@ it("deletes a supervisor's own untouched ticket", async () => {
   await waitFor(() => expect(app.api.listRecords('ticket')).toEqual([]));
 });
 
-it('says so when the ticket is removed while open', async () => {
+test('says so when the ticket is removed while open', async () => {
   const ticket = buildTicket({ siteId });
   const { app } = await renderTicket(ticket);
   await findButton('Assign');

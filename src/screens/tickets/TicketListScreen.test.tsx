@@ -17,7 +17,7 @@ function buildListRoute(params?: object) {
   return { name: 'Tabs', params: { screen: 'Tickets', params } };
 }
 
-it('opens on the tickets assigned to a technician', async () => {
+test('opens on the tickets assigned to a technician', async () => {
   const ticket = [
     buildTicket({
       siteId,
@@ -37,7 +37,7 @@ it('opens on the tickets assigned to a technician', async () => {
   expect(screen.queryByText('Door open')).toBeNull();
 });
 
-it('applies the overdue filter from its route', async () => {
+test('applies the overdue filter from its route', async () => {
   const ticket = [
     buildTicket({ siteId, dueAt: '2026-03-02T09:25:00Z' }),
     buildTicket({ siteId, title: 'Door open' }),
@@ -51,7 +51,7 @@ it('applies the overdue filter from its route', async () => {
   expect(screen.queryByText('Door open')).toBeNull();
 });
 
-it('assigns a ticket from its card', async () => {
+test('assigns a ticket from its card', async () => {
   const ticket = buildTicket({ siteId, title: 'Door open' });
   const { app, user } = await renderApp({
     records: { site: [site], ticket: [ticket] },
@@ -71,7 +71,7 @@ it('assigns a ticket from its card', async () => {
   );
 });
 
-it('cancels only the never-started tickets whose alarm has cleared', async () => {
+test('cancels only the never-started tickets whose alarm has cleared', async () => {
   const cleared = buildTicket({ siteId, alarmClearedAt: NOW_ISO });
   const reassigned = buildTicket({
     siteId,

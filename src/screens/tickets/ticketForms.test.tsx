@@ -12,7 +12,7 @@ jest.useFakeTimers();
 const site = buildSite();
 const siteId = site.id;
 
-it('raises a ticket prefilled from an alarm', async () => {
+test('raises a ticket prefilled from an alarm', async () => {
   const asset = buildAsset({ siteId });
   const alarm = buildAlarm({
     siteId,
@@ -41,7 +41,7 @@ it('raises a ticket prefilled from an alarm', async () => {
   );
 });
 
-it('names the open ticket that already covers the alarm', async () => {
+test('names the open ticket that already covers the alarm', async () => {
   const alarm = buildAlarm({ siteId });
   const ticket = buildTicket({ siteId, number: 1047, alarmCode: alarm.code });
   await renderApp({
@@ -54,7 +54,7 @@ it('names the open ticket that already covers the alarm', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows an error beside each missing field', async () => {
+test('shows an error beside each missing field', async () => {
   const { user } = await renderApp({
     route: { name: 'TicketCreate', params: {} },
   });
@@ -65,7 +65,7 @@ it('shows an error beside each missing field', async () => {
   expect(screen.getByText('Choose a severity')).toBeOnTheScreen();
 });
 
-it('leaves a form once its input is discarded', async () => {
+test('leaves a form once its input is discarded', async () => {
   const { user } = await renderApp({
     route: { name: 'TicketCreate', params: {} },
   });
@@ -77,7 +77,7 @@ it('leaves a form once its input is discarded', async () => {
   expect(await screen.findByRole('tab', { name: 'Tickets' })).toBeOnTheScreen();
 });
 
-it('sends only the changed fields of an edit', async () => {
+test('sends only the changed fields of an edit', async () => {
   const ticket = buildTicket({ siteId });
   const { app, user } = await renderApp({
     records: { site: [site], ticket: [ticket] },

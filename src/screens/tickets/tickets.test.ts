@@ -22,7 +22,7 @@ const NOW_MS = Date.parse(NOW_ISO);
 const siteId = 'site-1';
 
 describe('compareTickets', () => {
-  it('orders unresolved tickets by due time, before resolved ones', () => {
+  test('orders unresolved tickets by due time, before resolved ones', () => {
     const tickets = [
       buildTicket({
         siteId,
@@ -40,7 +40,7 @@ describe('compareTickets', () => {
     ]);
   });
 
-  it('orders closed tickets newest first', () => {
+  test('orders closed tickets newest first', () => {
     const tickets = [
       buildTicket({
         siteId,
@@ -63,7 +63,7 @@ describe('compareTickets', () => {
 });
 
 describe('isOwnTicket', () => {
-  it('includes a ticket that a supervisor raised', () => {
+  test('includes a ticket that a supervisor raised', () => {
     expect(
       isOwnTicket(
         buildTicket({ siteId, createdBy: SUPERVISOR.id }),
@@ -72,7 +72,7 @@ describe('isOwnTicket', () => {
     ).toBe(true);
   });
 
-  it('excludes a ticket that a technician raised but does not hold', () => {
+  test('excludes a ticket that a technician raised but does not hold', () => {
     expect(
       isOwnTicket(
         buildTicket({ siteId, createdBy: TECHNICIAN.id }),
@@ -83,7 +83,7 @@ describe('isOwnTicket', () => {
 });
 
 describe('matchesTicketFilters', () => {
-  it.each<[Partial<TicketFilters>, boolean]>([
+  test.each<[Partial<TicketFilters>, boolean]>([
     [{ severities: ['critical', 'major'], siteId, status: 'open' }, true],
     [{ severities: ['minor'] }, false],
     [{ siteId: 'site-2' }, false],
@@ -102,7 +102,7 @@ describe('matchesTicketFilters', () => {
 });
 
 describe('searchTickets', () => {
-  it.each(['#1047', '1047', 'RECTIFIER'])('finds a ticket by "%s"', query => {
+  test.each(['#1047', '1047', 'RECTIFIER'])('finds a ticket by "%s"', query => {
     const tickets = [
       buildTicket({ siteId, number: 1047, title: 'Rectifier faulty' }),
       buildTicket({ siteId, number: 1048, title: 'Door open' }),
@@ -116,20 +116,20 @@ describe('searchTickets', () => {
 describe('getTicketTiming', () => {
   const dueAt = '2026-03-02T09:25:00Z';
 
-  it('reports how long a ticket is overdue', () => {
+  test('reports how long a ticket is overdue', () => {
     expect(
       getTicketTiming(buildTicket({ siteId, dueAt }), NOW_MS),
     ).toMatchObject({ value: '35\u00a0min overdue', isOverdue: true });
   });
 
-  it('reports the minutes of a deadline that is close', () => {
+  test('reports the minutes of a deadline that is close', () => {
     const ticket = buildTicket({ siteId, dueAt: '2026-03-02T11:20:00Z' });
     expect(getTicketTiming(ticket, NOW_MS).value).toBe(
       'in 1\u00a0h 20\u00a0min',
     );
   });
 
-  it('does not report a resolved ticket as overdue', () => {
+  test('does not report a resolved ticket as overdue', () => {
     const ticket = buildTicket({
       siteId,
       dueAt,
@@ -144,7 +144,7 @@ describe('getTicketTiming', () => {
 });
 
 describe('sortTimeline', () => {
-  it('keeps the creation entry last when another entry has an earlier time', () => {
+  test('keeps the creation entry last when another entry has an earlier time', () => {
     const updates = [
       buildTicketUpdate({ siteId, ticketId: 'ticket', id: 'ticket' }),
       buildTicketUpdate({
@@ -169,7 +169,7 @@ describe('sortTimeline', () => {
 });
 
 describe('getActionLayout', () => {
-  it.each<[TicketStatus, string[], string[]]>([
+  test.each<[TicketStatus, string[], string[]]>([
     ['open', ['comment', 'assign'], ['cancel', 'edit', 'delete']],
     ['in_progress', ['close', 'resolve'], ['assign', 'comment', 'edit']],
     ['resolved', ['reopen', 'close'], ['comment', 'edit']],
@@ -187,7 +187,7 @@ describe('getActionLayout', () => {
     },
   );
 
-  it("offers a technician only an update on another's ticket", () => {
+  test("offers a technician only an update on another's ticket", () => {
     const facts = getTicketFacts(
       buildTicket({ siteId, assigneeId: 'other' }),
       [],

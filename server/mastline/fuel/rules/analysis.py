@@ -41,7 +41,7 @@ from mastline.fuel.rules.steps import (
 REVISED_SAMPLES = 144
 CONTEXT_SAMPLES = 672
 
-# Two analyses that place a loss within this interval of each other have found the same loss.
+# Two analyses that date a loss within this interval of each other have found the same loss.
 SAME_LOSS_INTERVAL_S = SECONDS_PER_HOUR
 LATEST_LEVEL_INTERVAL_S = 2 * SECONDS_PER_HOUR
 
