@@ -1,9 +1,10 @@
 """Manual readings, and decisions on readings."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import update
-from sqlmodel import col
+from sqlmodel import col, select
 
 from mastline.changes.context import UserWriteContext
 from mastline.changes.mutations import require_unused_id
@@ -35,8 +36,9 @@ def create_reading(context: UserWriteContext, mutation: PowerReadingCreateMutati
     site = lock_site_for_evidence(context, payload.site_id)
     require_unused_id(context.session, PowerReading, payload.id)
     require_site_asset(context.session, site.id, payload.asset_id)
+    at = mutation.compute_effective_time(context.now + MAX_STORED_TIME_AHEAD)
     observation = Observation(
-        at=mutation.compute_effective_time(context.now + MAX_STORED_TIME_AHEAD),
+        at=_find_unused_time(context, site.id, at),
         values=payload.get_values(),
         distance_m=round(compute_distance_m(site.lat, site.lng, location.lat, location.lng), 1),
     )
@@ -81,6 +83,16 @@ def decide_reading(
             recipients=[reading.user_id],
         )
         notify_users(context, [event])
+
+
+def _find_unused_time(context: UserWriteContext, site_id: UUID, at: datetime) -> datetime:
+    """Ingestion takes an equal time for a replay, but a manual reading with a new id is none."""
+    statement = select(PowerReading.id).where(
+        PowerReading.site_id == site_id, PowerReading.source == "manual"
+    )
+    while context.session.exec(statement.where(PowerReading.at == at)).first() is not None:
+        at += timedelta.resolution
+    return at
 
 
 def _list_excluded_measures(reading: PowerReading) -> list[str] | None:

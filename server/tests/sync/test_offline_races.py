@@ -113,6 +113,16 @@ def test_reading_may_name_an_asset_that_has_moved(organisation, supervisor, tech
     assert technician.send("powerReading.create", reading)["statusCode"] == 200
 
 
+def test_two_readings_with_the_same_time_are_both_kept(supervisor, technician, site):
+    at = get_past_time(hours=1)
+
+    for device, grid_kwh in [(technician, 12), (supervisor, 13)]:
+        reading = {"id": uuid4(), "siteId": site["id"], "gridKwh": grid_kwh}
+        device.apply("powerReading.create", reading, occurredAt=at)
+
+    assert sorted(row["gridKwh"] for row in supervisor.list_records("powerReading")) == [12, 13]
+
+
 def test_comment_restores_a_deleted_ticket(supervisor, technician, deleted_ticket):
     technician.apply("ticket.comment", {"id": deleted_ticket["id"], "text": "Belt is torn"})
 
