@@ -45,6 +45,7 @@ export class Ledger implements NetworkObserver {
   readonly violations: string[] = [];
   readonly trace: string[] = [];
   private readonly refusedRecordIds = new Set<string>();
+  private readonly refusedRunKeys = new Set<string>();
 
   recordAction(action: Omit<Action, 'isApplied' | 'isDiscarded'>): void {
     this.actions.set(action.id, {
@@ -130,7 +131,16 @@ export class Ledger implements NetworkObserver {
       JSON.stringify(action.input.payload),
     );
     action.createdIds.forEach(id => this.refusedRecordIds.add(id));
-    if (needsRefusedRecord) {
+    // A submit is checked against the checklist version of its start, so it depends on that too.
+    const { type, payload } = action.input;
+    const runKey = `${action.device?.email}/${payload.id}`;
+    if (type === 'scheduledTask.start') {
+      this.refusedRunKeys.add(runKey);
+    }
+    if (
+      needsRefusedRecord ||
+      (type === 'scheduledTask.submit' && this.refusedRunKeys.has(runKey))
+    ) {
       return;
     }
     const refusal = `${action.input.type} ${code}`;
