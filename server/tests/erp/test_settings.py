@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 
@@ -68,8 +68,8 @@ def test_rotation_replaces_the_secret(admin):
         ("POST", "/erp/settings/signing-secret"),
         ("GET", "/erp/exports"),
         ("POST", "/erp/exports"),
-        ("GET", f"/erp/exports/{uuid4()}"),
-        ("GET", f"/erp/exports/{uuid4()}/records"),
+        ("GET", f"/erp/exports/{UUID(int=1)}"),
+        ("GET", f"/erp/exports/{UUID(int=1)}/records"),
     ],
     ids=lambda value: value[:22],
 )
