@@ -25,6 +25,7 @@ from mastline.fuel import router as fuel
 from mastline.imports import router as imports
 from mastline.integration import readings_router
 from mastline.integration import router as integration
+from mastline.integration.alarm_commits import create_alarm_committer
 from mastline.scheduler import JOBS, run_scheduler
 from mastline.sync import live
 from mastline.sync import router as sync
@@ -65,6 +66,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Otherwise each large page or batch makes the garbage collector scan every imported module.
     gc.freeze()
     app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSION_COUNT)
+    app.state.alarm_committer = create_alarm_committer(app.state.session_semaphore)
     app.state.live_hub = LiveHub()
     with run_scheduler(JOBS.values()) if get_settings().scheduler_enabled else nullcontext():
         yield

@@ -56,3 +56,7 @@ def authenticate_api_key(session: Session, key: str) -> UUID:
     if org_id is None:
         raise UnauthenticatedError("invalid_api_key", "The API key is unknown or revoked")
     return org_id
+
+
+def begin_integration_write(session: Session, key: str) -> WriteContext:
+    return WriteContext(session=session, org_id=authenticate_api_key(session, key))

@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from mastline.accounts.api_keys import authenticate_api_key
+from mastline.accounts.api_keys import begin_integration_write
 from mastline.accounts.sessions import authenticate_token
 from mastline.changes.actor import Actor
 from mastline.changes.context import UserWriteContext, WriteContext, begin_user_write
@@ -33,9 +33,7 @@ async def provide_user_context(actor: CurrentActor, session: DatabaseSession) ->
 def provide_integration_context(
     credentials: ApiKeyCredentials, session: DatabaseSession
 ) -> WriteContext:
-    return WriteContext(
-        session=session, org_id=authenticate_api_key(session, credentials.credentials)
-    )
+    return begin_integration_write(session, credentials.credentials)
 
 
 UserContext = Annotated[UserWriteContext, Depends(provide_user_context)]

@@ -9,7 +9,7 @@ from sqlmodel import Session, col, select
 
 from mastline.alarms.rules import AlarmOutcome
 from mastline.changes.context import WriteContext
-from mastline.core.database import insert_rows, match_any
+from mastline.core.database import insert_rows, match_parameter
 from mastline.core.limits import MAX_NAME_LENGTH
 from mastline.models.alarms import Alarm
 from mastline.models.base import Severity
@@ -25,6 +25,21 @@ from mastline.tickets.timeline import (
 )
 
 TICKET_CHANGING_KINDS = ("raised", "escalated", "cleared")
+
+SELECT_OPEN_ALARMS = select(col(Alarm.site_id), col(Alarm.code), col(Alarm.id)).where(
+    match_parameter(Alarm.site_id, "site_ids"),
+    match_parameter(Alarm.code, "codes"),
+    col(Alarm.cleared_at).is_(None),
+)
+SELECT_OPEN_TICKETS = (
+    select(Ticket)
+    .where(
+        match_parameter(Ticket.site_id, "site_ids"),
+        match_parameter(Ticket.alarm_code, "codes"),
+        col(Ticket.closed_at).is_(None),
+    )
+    .execution_options(populate_existing=True)
+)
 
 
 class Note(NamedTuple):
@@ -63,14 +78,15 @@ def load_open_alarm_ids(session: Session, links: set[AlarmLink]) -> dict[AlarmLi
     """Return the id of an open alarm, of any asset, for each link that has one."""
     if not links:
         return {}
-    rows = session.exec(
-        select(col(Alarm.site_id), col(Alarm.code), col(Alarm.id)).where(
-            match_any(Alarm.site_id, {site_id for site_id, _ in links}),
-            match_any(Alarm.code, {code for _, code in links}),
-            col(Alarm.cleared_at).is_(None),
-        )
-    )
+    rows = session.connection().execute(SELECT_OPEN_ALARMS, _build_link_parameters(links))
     return {(site_id, code): alarm_id for site_id, code, alarm_id in rows}
+
+
+def _build_link_parameters(links: set[AlarmLink]) -> dict[str, list[Any]]:
+    return {
+        "site_ids": list({site_id for site_id, _ in links}),
+        "codes": list({code for _, code in links}),
+    }
 
 
 def _get_link(outcome: AlarmOutcome) -> AlarmLink:
@@ -111,15 +127,7 @@ def _update_open_tickets(context: WriteContext, outcomes: Sequence[AlarmOutcome]
         return
     session = context.session
     links = {_get_link(outcome) for outcome in outcomes}
-    tickets = session.exec(
-        select(Ticket)
-        .where(
-            match_any(Ticket.site_id, {site_id for site_id, _ in links}),
-            match_any(Ticket.alarm_code, {code for _, code in links}),
-            col(Ticket.closed_at).is_(None),
-        )
-        .execution_options(populate_existing=True)
-    ).all()
+    tickets = session.exec(SELECT_OPEN_TICKETS, params=_build_link_parameters(links)).all()
     tickets_by_link: dict[tuple[UUID, str | None], list[Ticket]] = defaultdict(list)
     for ticket in tickets:
         tickets_by_link[ticket.site_id, ticket.alarm_code].append(ticket)

@@ -1,6 +1,8 @@
 """The engine, and database sessions for requests."""
 
+from asyncio import Semaphore
 from collections.abc import AsyncIterator, Iterable, Mapping, Sequence
+from contextlib import asynccontextmanager
 from functools import cache
 from typing import Annotated, Any
 
@@ -48,16 +50,22 @@ def open_session() -> Session:
     return Session(get_engine(), expire_on_commit=False)
 
 
-async def provide_session(connection: HTTPConnection) -> AsyncIterator[Session]:
+@asynccontextmanager
+async def acquire_session(semaphore: Semaphore) -> AsyncIterator[Session]:
     # Requests queue here, on the event loop. If they queued for a pooled connection inside worker
     # threads, the requests that hold the connections could find no thread to finish on.
-    async with connection.app.state.session_semaphore:
+    async with semaphore:
         session = open_session()
         try:
             yield session
         finally:
             if session.in_transaction():
                 await run_in_threadpool(session.close)
+
+
+async def provide_session(connection: HTTPConnection) -> AsyncIterator[Session]:
+    async with acquire_session(connection.app.state.session_semaphore) as session:
+        yield session
 
 
 DatabaseSession = Annotated[Session, Depends(provide_session, scope="function")]

@@ -31,7 +31,7 @@ class ItemBatch(Generic[Item]):
 
     def __init__(self, item_type: type[Item], raw_items: Sequence[object]) -> None:
         self.items: dict[int, Item] = {}
-        self._results = [SUCCESS] * len(raw_items)
+        self.results = [SUCCESS] * len(raw_items)
         adapter = TypeAdapter(item_type)
         for index, raw_item in enumerate(raw_items):
             try:
@@ -40,12 +40,13 @@ class ItemBatch(Generic[Item]):
                 self.fail(index, convert_validation_errors(error.errors()))
 
     def fail(self, index: int, error: ApiError) -> None:
-        self._results[index] = error.to_item_result()
+        self.results[index] = error.to_item_result()
 
     def list_errors(self) -> list[ErrorBody]:
-        return [result.error for result in self._results if result.error]
+        return [result.error for result in self.results if result.error]
 
-    def build_response(self) -> Response:
-        """Encoded here, because FastAPI would validate a model again in another worker thread."""
-        body = IntegrationResponse(results=self._results).model_dump_json(exclude_none=True)
-        return Response(body, media_type="application/json")
+
+def build_results_response(results: list[ItemResult]) -> Response:
+    """Encoded here, because FastAPI would validate a model again in another worker thread."""
+    body = IntegrationResponse(results=results).model_dump_json(exclude_none=True)
+    return Response(body, media_type="application/json")

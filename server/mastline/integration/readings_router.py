@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Response
 
 from mastline.accounts.dependencies import IntegrationContext
-from mastline.integration.batches import IntegrationResponse, ItemBatch
+from mastline.integration.batches import IntegrationResponse, ItemBatch, build_results_response
 from mastline.integration.readings_schemas import IntegrationReading, IntegrationReadingsRequest
 from mastline.integration.sites import lock_item_sites
 from mastline.readings.ingestion import IncomingReading, ingest_readings
@@ -20,4 +20,4 @@ def post_readings(request: IntegrationReadingsRequest, context: IntegrationConte
     ]
     ingest_readings(context, readings, "integration")
     context.commit()
-    return batch.build_response()
+    return build_results_response(batch.results)

@@ -1,12 +1,13 @@
 import logging
 
 from fastapi import APIRouter, Response
+from fastapi.requests import HTTPConnection
 
-from mastline.accounts.dependencies import IntegrationContext
+from mastline.accounts.dependencies import ApiKeyCredentials, IntegrationContext
 from mastline.integration.alertmanager import AlertmanagerAlert, AlertmanagerRequest, convert_alerts
-from mastline.integration.batches import IntegrationResponse, ItemBatch
+from mastline.integration.batches import IntegrationResponse, ItemBatch, build_results_response
+from mastline.integration.group_commit import GroupCommitter
 from mastline.integration.schemas import (
-    IntegrationAlarm,
     IntegrationAlarmsRequest,
     IntegrationTicket,
     IntegrationTicketsRequest,
@@ -19,11 +20,12 @@ router = APIRouter(tags=["integration"])
 
 
 @router.post("/integration/alarms", response_model=IntegrationResponse)
-def post_alarms(request: IntegrationAlarmsRequest, context: IntegrationContext) -> Response:
-    batch = ItemBatch(IntegrationAlarm, request.alarms)
-    ingest_alarms(context, lock_item_sites(context, batch))
-    context.commit()
-    return batch.build_response()
+async def post_alarms(
+    request: IntegrationAlarmsRequest, credentials: ApiKeyCredentials, connection: HTTPConnection
+) -> Response:
+    committer: GroupCommitter = connection.app.state.alarm_committer
+    results = await committer.submit_items(credentials.credentials, request.alarms)
+    return build_results_response(results)
 
 
 @router.post("/integration/tickets", response_model=IntegrationResponse)
@@ -31,7 +33,7 @@ def post_tickets(request: IntegrationTicketsRequest, context: IntegrationContext
     batch = ItemBatch(IntegrationTicket, request.tickets)
     ingest_tickets(context, lock_item_sites(context, batch))
     context.commit()
-    return batch.build_response()
+    return build_results_response(batch.results)
 
 
 @router.post("/integration/alertmanager", response_model=IntegrationResponse)
@@ -44,4 +46,4 @@ def post_alertmanager_alerts(request: AlertmanagerRequest, context: IntegrationC
         logger.warning(
             "refused %d alerts for org_id=%s; first: %r", len(errors), context.org_id, errors[0]
         )
-    return batch.build_response()
+    return build_results_response(batch.results)

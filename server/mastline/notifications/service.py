@@ -6,10 +6,11 @@ from datetime import timedelta
 from typing import Literal
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from mastline.changes.context import UserWriteContext, WriteContext
-from mastline.core.database import insert_rows, match_any
+from mastline.core.database import insert_rows, match_parameter
 from mastline.core.errors import NotFoundError
 from mastline.models.accounts import Role, User
 from mastline.models.changes import SiteAccess
@@ -17,6 +18,18 @@ from mastline.models.notifications import Notification, NotificationKind, Notifi
 from mastline.notifications.schemas import NotificationReadMutation
 
 DEDUPLICATION_PERIOD = timedelta(minutes=30)
+
+SELECT_SITE_USERS = (
+    select(col(SiteAccess.site_id), col(User.id), col(User.role))
+    .join(User, col(User.id) == SiteAccess.user_id)
+    .where(
+        match_parameter(SiteAccess.site_id, "site_ids"), col(SiteAccess.revoked_sequence).is_(None)
+    )
+)
+SELECT_RECENT_KEYS = select(col(Notification.user_id), col(Notification.deduplication_key)).where(
+    match_parameter(Notification.deduplication_key, "keys"),
+    col(Notification.created_at) > bindparam("since"),
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -89,13 +102,7 @@ def _load_site_users(
     site_users: dict[UUID | None, list[tuple[UUID, Role]]] = {}
     site_ids = {event.site_id for event in events if isinstance(event.recipients, str)}
     if site_ids:
-        rows = context.session.exec(
-            select(col(SiteAccess.site_id), col(User.id), col(User.role))
-            .join(User, col(User.id) == SiteAccess.user_id)
-            .where(
-                match_any(SiteAccess.site_id, site_ids), col(SiteAccess.revoked_sequence).is_(None)
-            )
-        )
+        rows = context.session.connection().execute(SELECT_SITE_USERS, {"site_ids": list(site_ids)})
         for site_id, user_id, role in rows:
             site_users.setdefault(site_id, []).append((user_id, role))
     return site_users
@@ -119,11 +126,6 @@ def _load_recent_keys(
     keys = {event.deduplication_key for _, event in deliveries} - {None}
     if not keys:
         return set()
-    return set(
-        context.session.exec(
-            select(col(Notification.user_id), col(Notification.deduplication_key)).where(
-                match_any(Notification.deduplication_key, keys),
-                Notification.created_at > context.now - DEDUPLICATION_PERIOD,
-            )
-        )
-    )
+    parameters = {"keys": list(keys), "since": context.now - DEDUPLICATION_PERIOD}
+    rows = context.session.connection().execute(SELECT_RECENT_KEYS, parameters)
+    return {(user_id, key) for user_id, key in rows}
