@@ -7,6 +7,7 @@ import {
   buildShortFill,
 } from '../../test/fuelFactories';
 import {
+  getShortfallLitres,
   summariseDeliveriesByTechnician,
   summariseLossesBySite,
 } from './fuelLosses';
@@ -77,4 +78,10 @@ test('a technician’s totals leave out fills that no sensor measured', () => {
   expect(summariseDeliveriesByTechnician(fills)).toMatchObject([
     { recordedLitres: 600, measuredLitres: 498, shortFillCount: 1 },
   ]);
+});
+
+test('a shortfall and the rounded measurement add up to the recorded litres', () => {
+  const fill = { ...buildFill(site), litres: 300, measuredLitres: 200.5 };
+
+  expect(getShortfallLitres(fill)).toBe(99);
 });

@@ -24,9 +24,11 @@ export function isShortDelivery(fill: FuelFill): boolean {
   return fill.flags.some(flag => flag.code === 'sensor_mismatch');
 }
 
-/** Recorded minus measured litres; 0 for a fill that no sensor measured. */
+/** Recorded minus measured, in the whole litres that screens show; 0 without a measurement. */
 export function getShortfallLitres(fill: FuelFill): number {
-  return fill.litres - (fill.measuredLitres ?? fill.litres);
+  return (
+    Math.round(fill.litres) - Math.round(fill.measuredLitres ?? fill.litres)
+  );
 }
 
 function getFindingLitres(audit: FuelAudit): number {
